@@ -1,0 +1,26 @@
+const UNTRANSPILED_PACKAGE_PATTERNS = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  '@rnmapbox',
+  '@hookform',
+  'react-error-boundary',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGE_PATTERNS.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
