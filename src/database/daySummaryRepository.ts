@@ -1,0 +1,39 @@
+import { addDays, listDates, type LocalDate } from '../domain/dates/localDate';
+import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import type { DaySummary } from '../domain/nutrition/daySummary';
+import { sumNutrients, type Nutrients } from '../domain/nutrition/nutrients';
+import type { SqlExecutor } from './sqlConnection';
+import { selectTargets } from './targetsRepository';
+
+/** Returns one summary for each of the `dayCount` days from `startDate`. */
+export async function selectDaySummaries(
+  executor: SqlExecutor,
+  startDate: LocalDate,
+  dayCount: number,
+): Promise<DaySummary[]> {
+  const dateRange = [startDate, addDays(startDate, dayCount - 1)];
+  const entries = await executor.selectRows<Pick<DiaryEntry, 'date' | 'status'> & Nutrients>(
+    'SELECT date, status, kcal, proteinG, carbG, fatG FROM diaryEntry WHERE date BETWEEN ? AND ?',
+    dateRange,
+  );
+  const exerciseTotals = await executor.selectRows<{ date: LocalDate; kcal: number }>(
+    `SELECT date, sum(round(kcal)) AS kcal FROM activity
+     WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
+    dateRange,
+  );
+
+  const summaries: DaySummary[] = [];
+  for (const date of listDates(startDate, dayCount)) {
+    const dayEntries = entries.filter((entry) => entry.date === date);
+    const eatenEntries = dayEntries.filter((entry) => entry.status === 'eaten');
+    summaries.push({
+      date,
+      targets: await selectTargets(executor, date),
+      eaten: sumNutrients(eatenEntries),
+      planned: sumNutrients(dayEntries.filter((entry) => entry.status === 'planned')),
+      eatenEntryCount: eatenEntries.length,
+      exerciseKcal: exerciseTotals.find((total) => total.date === date)?.kcal ?? 0,
+    });
+  }
+  return summaries;
+}

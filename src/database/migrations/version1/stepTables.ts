@@ -1,0 +1,6 @@
+export const STEP_TABLES = `
+  CREATE TABLE dailySteps (
+    date TEXT PRIMARY KEY,
+    steps INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+`;

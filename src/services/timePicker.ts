@@ -1,0 +1,6 @@
+export interface TimePickerProps {
+  accessibilityLabel: string;
+  /** `HH:mm`. */
+  value: string;
+  onChange: (value: string) => void;
+}
