@@ -21,7 +21,7 @@ function sumIngredients(dish: Dish, foods: UsdaFoodIndex): RecipeTotals {
       totals[nutrient] += (food.nutrientsPer100Grams[nutrient] * grams) / 100;
     }
   }
-  return totals;
+  return dish.cookedGrams === '' ? totals : { ...totals, amount: dish.cookedGrams };
 }
 
 export function createDishRow(dish: Dish, foods: UsdaFoodIndex): CatalogRow {

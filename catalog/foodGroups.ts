@@ -15,7 +15,7 @@ type FoodGroupRow = [name: string, emoji: string, maxDefaultKcal: number, servin
 const FOOD_GROUPS: Record<string, FoodGroupRow> = {
   '0100': ['Dairy and eggs', '🥛', 300, 'serving-30'],
   '0200': ['Herbs and spices', '🌿', 30, 'serving-5'],
-  '0400': ['Fats and oils', '🫒', 150, 'serving-15'],
+  '0400': ['Fats and oils', '🫗', 150, 'serving-15'],
   '0500': ['Poultry', '🍗', 600, 'serving-85'],
   '0600': ['Soups and sauces', '🥣', 400, 'serving-30'],
   '0700': ['Sausages and cold meats', '🌭', 400, 'serving-55'],
@@ -27,7 +27,7 @@ const FOOD_GROUPS: Record<string, FoodGroupRow> = {
   '1300': ['Beef', '🥩', 750, 'serving-85'],
   '1400': ['Drinks', '🥤', 500, 'serving-240'],
   '1500': ['Fish and seafood', '🐟', 450, 'serving-85'],
-  '1600': ['Beans and pulses', '🫘', 400, 'serving-55'],
+  '1600': ['Pulses and plant protein', '🫘', 400, 'serving-55'],
   '1700': ['Lamb, veal and game', '🥩', 650, 'serving-85'],
   '1800': ['Bakery', '🍞', 600, 'serving-30'],
   '1900': ['Sweets and desserts', '🍬', 350, 'serving-30'],

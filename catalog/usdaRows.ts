@@ -2,7 +2,7 @@ import type { NutrientDensity } from '../src/domain/food/food';
 import { type CatalogRow, encodePortions } from './catalogRow';
 import { getFoodGroup } from './foodGroups';
 import { createAliases } from './names/aliases';
-import { hasBrand } from './names/brands';
+import { hasBrand, isTrademarkName } from './names/brands';
 import { findEmoji } from './names/emoji';
 import { formatFoodName } from './names/formatFoodName';
 import { calculateNutrientDensity } from './nutrientDensity';
@@ -49,7 +49,7 @@ export function createStapleRow(staple: Staple, foods: UsdaFoodIndex): CatalogRo
     aliases: createAliases(staple.name, staple.aliases),
     emoji: staple.emoji,
     rank: null,
-    isBranded: hasBrand(food.longName) ? 1 : 0,
+    isBranded: isTrademarkName(staple.name, food.longName) ? 1 : 0,
     ...convertNutrients(food),
     portions: encodePortions(
       staple.portions.map((definition) => resolveStaplePortion(definition, food)),

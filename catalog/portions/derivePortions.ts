@@ -6,7 +6,7 @@ import { getFoodGroup } from '../foodGroups';
 import { findRuleValue, type Rule } from '../rules';
 import type { UsdaFood } from '../sources/usdaFoods';
 import { calculateDensity, selectBaseUnit } from './density';
-import { normalizeMeasure } from './normalizeMeasure';
+import { createCountedServing, normalizeMeasure } from './normalizeMeasure';
 import { createStandardPortion } from './standardMeasures';
 
 /** Standard measure ids by USDA name, for foods in ml and in g. The first match applies. */
@@ -21,6 +21,11 @@ const VESSEL_RULES: Record<'ml' | 'g', Rule<string[]>[]> = {
     [/./, ['glass']],
   ],
   g: [
+    [
+      /^(?!.*\b(prepared|diluted)).*frozen concentrate|^(sauce|dip|jams|jellies|syrups?|toppings?)\b/i,
+      ['tablespoon'],
+    ],
+    [/^gravy(?!.*(dry|instant))/i, ['serving-55', 'tablespoon']],
     [/^(?!.*\b(prepared|cooked)).*\b(condensed|dry|powder|uncooked|raw)\b|granola|germ/i, []],
     [
       /\bsoups?\b|^cereals|^(rice|pasta|noodles|spaghetti|macaroni)\b.*\b(cooked|prepared)/i,
@@ -33,14 +38,18 @@ const VESSEL_RULES: Record<'ml' | 'g', Rule<string[]>[]> = {
 const LABEL_PRIORITIES: Rule<number>[] = [
   [/^medium (?!head|melon|slice|leaf)/, 0],
   [/^serving$/, 2],
-  [/^cup/, 4],
+  [/^cup|^half$/, 4],
   [/^tablespoon/, 5],
   [/^teaspoon/, 6],
   [/\b(pack|box|can|jar|head|bunch|joint|bird|chicken|melon|loaf|leaf|sprig|block)$/, 7],
   [/^(extra|large|small|mini|jumbo|thin|thick|medium|\w+ size) /, 3],
 ];
 const WHOLE_ITEM_PRIORITY = 1;
+
 const DEFAULT_PORTION_MAX_AMOUNT = 620;
+/** A portion below both limits, such as one cracker, is the default only as a last resort. */
+const SMALL_PORTION_LIMITS = { amount: 28, kcal: 30 } as const;
+const SPOON_LABEL_PATTERN = /spoon/;
 
 /** USDA names that start with the plural of a countable food, or with "Egg". */
 const COUNTABLE_GROUP_CODES = ['0900', '1100'];
@@ -69,8 +78,10 @@ function createVesselPortions(food: UsdaFood): CatalogPortion[] {
 function createUsdaPortions(food: UsdaFood, name: string): CatalogPortion[] {
   const { gramsPerBaseUnit } = selectBaseUnit(food);
   const foodNoun = getFoodNoun(food, name);
-  return food.measures
-    .flatMap((measure) => normalizeMeasure(measure, foodNoun) ?? [])
+  return [
+    ...food.measures.flatMap((measure) => normalizeMeasure(measure, foodNoun) ?? []),
+    ...food.measures.flatMap((measure) => createCountedServing(measure, foodNoun) ?? []),
+  ]
     .map(({ label, grams }) => ({ label, amount: grams / gramsPerBaseUnit }))
     .filter(
       ({ amount }) => amount >= PORTION_AMOUNT_RANGE.min && amount <= PORTION_AMOUNT_RANGE.max,
@@ -78,22 +89,31 @@ function createUsdaPortions(food: UsdaFood, name: string): CatalogPortion[] {
     .sort((first, second) => getPriority(first) - getPriority(second));
 }
 
-/**
- * Returns the portions of a food that is not a staple. The default is the first portion that is
- * small enough for one sitting; a food with none gets the standard serving of its group.
- */
-export function derivePortions(food: UsdaFood, name: string): CatalogPortion[] {
+/** Selects the first portion that suits one sitting, or a standard serving when there is none. */
+function selectDefaultPortion(portions: CatalogPortion[], food: UsdaFood): CatalogPortion {
   const { maxDefaultKcal, servingMeasureId } = getFoodGroup(food.groupCode);
-  const portions = [...createVesselPortions(food), ...createUsdaPortions(food, name)];
-  const maxAmount = Math.min(
-    DEFAULT_PORTION_MAX_AMOUNT,
-    (maxDefaultKcal / food.nutrientsPer100Grams.kcal) * 100,
-  );
-  const defaultPortion =
-    portions.find(({ label, amount }) => label === 'serving' || amount <= maxAmount) ??
-    createStandardPortion(servingMeasureId, food);
+  const calculateKcal = (amount: number): number => (amount * food.nutrientsPer100Grams.kcal) / 100;
+  const fitsOneSitting = ({ amount }: CatalogPortion): boolean =>
+    amount <= DEFAULT_PORTION_MAX_AMOUNT && calculateKcal(amount) <= maxDefaultKcal;
+  const isSmallItem = ({ label, amount }: CatalogPortion): boolean =>
+    !SPOON_LABEL_PATTERN.test(label) &&
+    amount < SMALL_PORTION_LIMITS.amount &&
+    calculateKcal(amount) < SMALL_PORTION_LIMITS.kcal;
 
-  return [defaultPortion, ...portions].filter(
+  const candidates = portions.filter(
+    (portion) => portion.label === 'serving' || fitsOneSitting(portion),
+  );
+  const candidate = candidates.find((portion) => !isSmallItem(portion)) ?? candidates[0];
+  if (candidate) return candidate;
+
+  const groupServing = createStandardPortion(servingMeasureId, food);
+  return fitsOneSitting(groupServing) ? groupServing : createStandardPortion('serving-30', food);
+}
+
+/** Returns the portions of a food that is not a staple, with unique labels and the default first. */
+export function derivePortions(food: UsdaFood, name: string): CatalogPortion[] {
+  const portions = [...createVesselPortions(food), ...createUsdaPortions(food, name)];
+  return [selectDefaultPortion(portions, food), ...portions].filter(
     (portion, index, all) => all.findIndex(({ label }) => label === portion.label) === index,
   );
 }

@@ -57,6 +57,8 @@ const UNIT_NOUNS = createAlternation(`
 `);
 const UNIT_PATTERN = new RegExp(`\\b${UNIT_NOUNS}s?\\b`);
 
+const SMALL_ITEM_MAX_GRAMS = 25;
+
 /** Units that mean one whole food. */
 const WHOLE_FOOD_PATTERN = /^(fruit|item|each|unit)\b/;
 const SPOON_OR_CUP_PATTERN = /^(cup|tablespoon|teaspoon)$/;
@@ -67,6 +69,16 @@ const QUALIFIER_REWRITES: Rule[] = [
   [/cubes/, 'cubed'],
   [/halves/, 'halved'],
 ];
+
+/** Returns the whole of a measure that counts several items, such as "27 crackers", as a serving. */
+export function createCountedServing(
+  measure: UsdaMeasure,
+  foodNoun: string,
+): UnitMeasure | undefined {
+  const unit = normalizeMeasure(measure, foodNoun);
+  const isSeveralSmallItems = unit && unit.grams < SMALL_ITEM_MAX_GRAMS && measure.quantity > 2;
+  return isSeveralSmallItems ? { label: 'serving', grams: measure.grams } : undefined;
+}
 
 function findUnitNoun(text: string, foodNoun: string): string | undefined {
   if (WHOLE_FOOD_PATTERN.test(text) && !text.startsWith('each, ')) return foodNoun;

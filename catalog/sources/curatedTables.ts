@@ -38,6 +38,8 @@ const dishSchema = curatedFoodSchema.extend({
   portions: pairListSchema,
   /** Pairs of an NDB number and grams. */
   ingredients: pairListSchema,
+  /** The weight after cooking when the recipe loses water, or empty. */
+  cookedGrams: z.literal('').or(z.coerce.number().positive()),
 });
 export type Dish = z.infer<typeof dishSchema>;
 
