@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { nutrientDensitySchema, portionSchema, type Food, type NutrientDensity } from '../food/food';
+import {
+  nutrientDensitySchema,
+  portionSchema,
+  type Food,
+  type NutrientDensity,
+} from '../food/food';
 import { calculateNutrients, type Serving } from '../food/serving';
 import { nutrientsSchema } from '../nutrition/nutrients';
 

@@ -40,7 +40,8 @@ export function formatServing({ portion, quantity }: Serving, formatter: NumberF
   const itemCount = quantity * Number(itemsPerPortion);
   const countText = formatQuantity(itemCount, formatter);
 
-  if (/^[\d¼½¾]/.test(itemLabel)) return itemCount === 1 ? itemLabel : `${countText} × ${itemLabel}`;
+  if (/^[\d¼½¾]/.test(itemLabel))
+    return itemCount === 1 ? itemLabel : `${countText} × ${itemLabel}`;
   if (itemCount > 1) return `${countText} ${inflectLabel(itemLabel, pluralize.plural)}`;
   const isPluralLabel = Number(itemsPerPortion) > 1;
   return `${countText} ${isPluralLabel ? inflectLabel(itemLabel, pluralize.singular) : itemLabel}`;

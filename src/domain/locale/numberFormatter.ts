@@ -1,4 +1,5 @@
 import { roundToDecimals } from '../numbers/arithmetic';
+import { convertFromMetric, type DisplayUnit } from '../units/units';
 import type { DeviceLocale } from './deviceLocale';
 
 const MINUS_SIGN = '−';
@@ -13,6 +14,10 @@ export interface NumberFormatter {
   formatSignedNumber: (value: number, decimalCount?: number) => string;
   /** The initial text of a number field: ungrouped, without trailing zeros. */
   formatFieldNumber: (value: number, maxDecimalCount: number) => string;
+  /** A stored metric value in `unit`, with its symbol: `68.0 kg`, `2,450 ml`. */
+  formatWithUnit: (metricValue: number, unit: DisplayUnit) => string;
+  /** The initial text of a field that is typed in `unit`. Empty for an undefined value. */
+  formatUnitField: (metricValue: number | undefined, unit: DisplayUnit) => string;
 }
 
 /** Uses the device's separators, which the user can set independently of the language. */
@@ -30,13 +35,22 @@ export function createNumberFormatter(locale: DeviceLocale): NumberFormatter {
     return localizeNumberText(numberText, locale.groupingSeparator);
   }
 
+  function formatFieldNumber(value: number, maxDecimalCount: number): string {
+    return localizeNumberText(String(roundToDecimals(value, maxDecimalCount)), '');
+  }
+
   return {
     formatNumber,
+    formatFieldNumber,
     formatTrimmedNumber: (value, maxDecimalCount) =>
       localizeNumberText(String(roundToDecimals(value, maxDecimalCount)), locale.groupingSeparator),
     formatSignedNumber: (value, decimalCount = 0) =>
       (roundToDecimals(value, decimalCount) > 0 ? '+' : '') + formatNumber(value, decimalCount),
-    formatFieldNumber: (value, maxDecimalCount) =>
-      localizeNumberText(String(roundToDecimals(value, maxDecimalCount)), ''),
+    formatWithUnit: (metricValue, unit) =>
+      `${formatNumber(convertFromMetric(metricValue, unit), unit.decimalCount)} ${unit.symbol}`,
+    formatUnitField: (metricValue, unit) =>
+      metricValue === undefined
+        ? ''
+        : formatFieldNumber(convertFromMetric(metricValue, unit), unit.decimalCount),
   };
 }

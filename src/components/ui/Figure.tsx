@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import type { ColorName } from '../../theme/colors';
+import { Text } from './Text';
+
+const UNIT_VARIANTS = {
+  readout: 'heading',
+  display: 'body',
+  title: 'caption',
+  figure: 'caption',
+} as const;
+
+export interface FigureProps {
+  value: string;
+  /** Follows the value on its baseline: `kg`, or `/112 g` with no space before it. */
+  unit?: string;
+  variant?: keyof typeof UNIT_VARIANTS;
+  color?: ColorName;
+  isTabular?: boolean;
+}
+
+export function Figure(props: FigureProps): ReactNode {
+  const { value, unit, variant = 'figure', color, isTabular } = props;
+  return (
+    <Text variant={variant} color={color} isTabular={isTabular}>
+      {value}
+      {unit ? (
+        <Text variant={UNIT_VARIANTS[variant]} color="onSurfaceVariant">
+          {unit.startsWith('/') ? unit : ` ${unit}`}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}

@@ -1,0 +1,53 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  deleteDiaryEntries,
+  selectDiaryEntries,
+  upsertDiaryEntries,
+} from '../database/diaryRepository';
+import type { LocalDate } from '../domain/dates/localDate';
+import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import {
+  logFoods,
+  logSnapshots,
+  type LogFoodsInput,
+  type LogSnapshotsInput,
+} from '../usecases/diary/logFoods';
+import type { Resource } from './queryClient';
+import { useServices } from './useServices';
+import { useWrite, type Write } from './useWrite';
+
+/** Includes `foods`, because search ranking and suggestions depend on the diary. */
+const DIARY_RESOURCES: readonly Resource[] = ['diary', 'daySummaries', 'foods'];
+
+export function useDiaryEntries(date: LocalDate): UseQueryResult<DiaryEntry[]> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['diary', 'day', date],
+    queryFn: () => selectDiaryEntries(database, date),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useLogFoods(): Write<LogFoodsInput, DiaryEntry[]> {
+  return useWrite(logFoods, DIARY_RESOURCES);
+}
+
+export function useLogSnapshots(): Write<LogSnapshotsInput, DiaryEntry[]> {
+  return useWrite(logSnapshots, DIARY_RESOURCES);
+}
+
+/** Stores edited entries, or restores deleted ones under their ids. */
+export function useSaveDiaryEntries(): Write<readonly DiaryEntry[]> {
+  return useWrite(
+    ({ database }, entries) =>
+      database.runTransaction((transaction) => upsertDiaryEntries(transaction, entries)),
+    DIARY_RESOURCES,
+  );
+}
+
+export function useDeleteDiaryEntries(): Write<readonly string[]> {
+  return useWrite(
+    ({ database }, entryIds) => deleteDiaryEntries(database, entryIds),
+    DIARY_RESOURCES,
+  );
+}

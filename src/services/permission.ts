@@ -1,0 +1,2 @@
+/** `undetermined` means that the system prompt can still be shown. */
+export type PermissionState = 'undetermined' | 'granted' | 'denied';
