@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { convertFromMetric, DISPLAY_UNITS } from '../../domain/units/units';
+import { calculateBmi, classifyBmi } from '../../domain/weight/bmi';
+import { createWeightFieldSchema } from '../../domain/weight/weightEntry';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Banner } from '../ui/Banner';
+import { NumberField } from '../ui/FormField';
+import { GoalSummary } from './GoalSummary';
+import { QuestionLayout, type QuestionProps } from './QuestionLayout';
+
+export function GoalWeightQuestion({
+  answers,
+  onSubmit,
+  ...layoutProps
+}: QuestionProps): ReactNode {
+  const { currentWeightKg, goalWeightKg: storedGoalKg, heightCm } = answers;
+  const { formatUnitField } = useFormatter();
+  const unit = DISPLAY_UNITS[answers.unit].weight;
+
+  /** A new goal that displays as the current weight means maintaining it. */
+  function snapToCurrentWeight(goalKg: number): number {
+    if (goalKg === storedGoalKg || currentWeightKg === undefined) return goalKg;
+    const isEqual = convertFromMetric(goalKg, unit) === convertFromMetric(currentWeightKg, unit);
+    return isEqual ? currentWeightKg : goalKg;
+  }
+
+  const goalSchema = createWeightFieldSchema(unit, storedGoalKg).transform(snapToCurrentWeight);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ goal: goalSchema })),
+    defaultValues: { goal: formatUnitField(storedGoalKg, unit) },
+  });
+  const submitForm = handleSubmit(({ goal }) => onSubmit({ goalWeightKg: goal }));
+  const typedGoalKg = goalSchema.safeParse(useWatch({ control, name: 'goal' })).data;
+  const isUnderweight =
+    typedGoalKg !== undefined &&
+    heightCm !== undefined &&
+    classifyBmi(calculateBmi(typedGoalKg, heightCm)) === 'underweight';
+
+  return (
+    <QuestionLayout
+      {...layoutProps}
+      question="What is your goal weight?"
+      hint="To stay where you are, enter what you weigh now."
+      onPressSubmit={submitForm}
+    >
+      <NumberField
+        control={control}
+        name="goal"
+        label="Goal weight"
+        unit={unit.symbol}
+        size="large"
+        autoFocus
+        onSubmitEditing={() => submitForm()}
+      />
+      {typedGoalKg !== undefined && currentWeightKg !== undefined && (
+        <View style={styles.summary}>
+          <GoalSummary changeKg={typedGoalKg - currentWeightKg} unit={unit} />
+        </View>
+      )}
+      {isUnderweight && (
+        <Banner
+          tone="warning"
+          icon="heart-outline"
+          title="Below the normal range for your height"
+          message="That is a BMI under 18.5. It’s worth talking this goal over with a doctor first."
+        />
+      )}
+    </QuestionLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,5 @@
+export type ActivityParams = {
+  LiveTracking: undefined;
+};
+
+export const activityRoutes = <></>;

@@ -1,0 +1,6 @@
+export type ProgressParams = {
+  AddWeight: undefined;
+  WeightImport: undefined;
+};
+
+export const progressRoutes = <></>;

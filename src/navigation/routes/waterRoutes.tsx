@@ -1,0 +1,5 @@
+export type WaterParams = {
+  ReminderSettings: undefined;
+};
+
+export const waterRoutes = <></>;
