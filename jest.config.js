@@ -17,6 +17,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testEnvironment: '<rootDir>/test/environment.js',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   transformIgnorePatterns: [
