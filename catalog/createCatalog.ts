@@ -4,7 +4,7 @@ import { createCatalogFood } from '../src/domain/food/catalogFood';
 import { foodSchema } from '../src/domain/food/food';
 import type { CatalogRow } from './catalogRow';
 import { createDishRow } from './dishRows';
-import { readDishes, readStaples } from './sources/curatedTables';
+import { readDishes, readNameOverrides, readStaples } from './sources/curatedTables';
 import { readUsdaFoods, type UsdaFoodIndex } from './sources/usdaFoods';
 import { createOrdinaryRow, createStapleRow } from './usdaRows';
 
@@ -47,11 +47,12 @@ export function createCatalog(): CatalogRow[] {
   const foods = readUsdaFoods();
   const rankedRows = createRankedRows(foods);
   const stapleNdbNumbers = new Set(rankedRows.map((row) => row.ndbNumber));
+  const nameOverrides = readNameOverrides();
   const ordinaryRows = [...foods.values()]
     .filter(
       (food) => food.groupCode !== BABY_FOOD_GROUP_CODE && !stapleNdbNumbers.has(food.ndbNumber),
     )
-    .map(createOrdinaryRow);
+    .map((food) => createOrdinaryRow(food, nameOverrides.get(food.ndbNumber)));
 
   const rows = removeDuplicateRows([...rankedRows, ...ordinaryRows]);
   rows.forEach(validateRow);

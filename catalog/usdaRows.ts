@@ -18,9 +18,9 @@ function convertNutrients(food: UsdaFood): NutrientDensity {
 }
 
 /** Creates the row of a USDA food that is not a staple; rules derive its text and portions. */
-export function createOrdinaryRow(food: UsdaFood): CatalogRow {
+export function createOrdinaryRow(food: UsdaFood, nameOverride?: string): CatalogRow {
   const group = getFoodGroup(food.groupCode);
-  const { name, description } = formatFoodName(food.longName);
+  const { name, description } = formatFoodName(food.longName, nameOverride);
   return {
     id: `usda-${food.ndbNumber}`,
     ndbNumber: food.ndbNumber,

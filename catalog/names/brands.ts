@@ -30,7 +30,7 @@ const BRAND_REWRITES: Rule[] = [
   [
     new RegExp(
       `${createAlternation(`
-        MARS SNACKFOOD US, M&M MARS, (THE )?COCA-COLA( COMPANY)?, PEPSICO QUAKER, PEPSI, UNILEVER, ABBOTT,
+        MARS SNACKFOOD US, M&M MARS, (THE |The )?COCA-COLA( COMPANY| company)?, PEPSICO QUAKER, PEPSI, UNILEVER, ABBOTT,
         CYTOSPORT, FRITOLAY, HAIN CELESTIAL GROUP, CONTINENTAL MILLS, GEORGE WESTON BAKERIES,
         INTERSTATE BRANDS CORP, MISSION FOODS, FARLEY CANDY, ITALIAN GRILL, MEAL KITS, Martha White's,
         Bakeries USA
@@ -41,7 +41,11 @@ const BRAND_REWRITES: Rule[] = [
   ],
   [/GEROLSTEINER BRUNNEN.*/, 'GEROLSTEINER sparkling mineral water'],
   [/(KRAFT|MARTHA WHITE) FOODS|(MCKEE) BAKING|(QUAKER) OATS(?=,)/g, '$1$2$3'],
-  [/KELLOGG('S)?/gi, "KELLOGG'S"],
+  [/GENERAL MILLS,? (?=NATURE VALLEY|BETTY)|CAMPBELL'S, (?=V8)/, ''],
+  [/\/MOTHER'S Oat Bran/, ''],
+  [/^Lean Pockets/, 'LEAN POCKETS'],
+  [/Minute Maid/, 'MINUTE MAID'],
+  [/KELLOGG?('S)?/gi, "KELLOGG'S"],
   [/HERSHEY('?S)?/g, "HERSHEY'S"],
   [/Campbell's/g, "CAMPBELL'S"],
   [/, Post,/, ', POST,'],

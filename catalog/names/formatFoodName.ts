@@ -25,7 +25,8 @@ const MAX_ADJECTIVE_COUNT = 2;
 const MAX_SUFFIX_COUNT = 2;
 const NOTE_PATTERN = /\(([^()]*)\)/g;
 /** A comma, except inside a list such as "with egg, cheese and bacon". */
-const QUALIFIER_SEPARATOR = /(?<!\bwith [a-z]+), |, (?![a-z ]+ and (?!fat))/;
+const QUALIFIER_SEPARATOR =
+  /(?<!\bwith [a-z ]+(?:, [a-z ]+){0,3}), |, (?!(?:[a-z ]+, ){0,3}[a-z ]+ and (?!fat))/;
 /** The position before a trailing phrase such as "with lettuce". */
 const PHRASE_BOUNDARY = / (?=(?:with|in|on|made|for) )/;
 
@@ -102,12 +103,16 @@ function addQualifiers({ name, qualifiers }: NameDraft, maxLength: number): Name
   return { name: formatName(selection), qualifiers: excludeItems(qualifiers, selection) };
 }
 
+function containsPhrase(text: string, phrase: string): boolean {
+  return ` ${text.replaceAll(',', '')} `.toLowerCase().includes(` ${phrase.toLowerCase()} `);
+}
+
 function formatSentence(text: string): string {
   return capitalizeFirstLetter(restoreProperNouns(applyRewrites(text, PUNCTUATION_RULES)));
 }
 
 /** Converts an inverted USDA name to a readable name, and a description with the remaining detail. */
-export function formatFoodName(longName: string): FoodName {
+export function formatFoodName(longName: string, nameOverride?: string): FoodName {
   const { brand, product } = extractBrand(longName);
   const reworded = extractNotes(applyRewrites(normalizeCase(product), WORDING_RULES));
   const restructured = extractNotes(applyRewrites(reworded.text, STRUCTURE_RULES));
@@ -119,11 +124,12 @@ export function formatFoodName(longName: string): FoodName {
     truncateName(joinVariety({ name, qualifiers }), maxLength),
     maxLength,
   );
+  const finalName = nameOverride ?? formatSentence(brandPrefix + draft.name);
   const details = [...restructured.notes, ...draft.qualifiers, ...reworded.notes].filter(
-    (detail) => !draft.name.split(/,? /).includes(detail),
+    (detail) => !containsPhrase(finalName, detail),
   );
   return {
-    name: formatSentence(brandPrefix + draft.name),
-    description: formatSentence(details.join(', ')),
+    name: finalName,
+    description: formatSentence([...new Set(details)].join(', ')),
   };
 }

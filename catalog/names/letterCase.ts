@@ -7,7 +7,8 @@ const PROPER_NOUNS = `
   McGriddles, McMuffin, McNuggets, Mediterranean, Mexican, Moroccan, Navajo, New England, New York,
   New Zealand, Pacific, Polish, Red Delicious, Russian, Salisbury, Salvadoran, Scotch, Shoshone Bannock, Spanish, Swiss,
   Tahitian, Thai, Thousand Island, TLC, Tuscan, USDA, Vienna, Vietnamese, Wagyu, Little Debbie, Muscle Milk,
-  Nasoya, Pop-Tarts, Cheez-It, Special K, EAS, DHA, Oreo, M&M's, Ritz, Cheshire, Santa Fe
+  Nasoya, Pop-Tarts, Cheez-It, Special K, EAS, DHA, Oreo,
+  Arizona, Oregon, Christmas, Halloween, Jewish, July, Monterey, Virginia, Valencia, GoLean, M&M's, Ritz, Cheshire, Santa Fe
 `
   .trim()
   .split(/,\s+/);

@@ -26,7 +26,9 @@ const DETAILS = createAlternation(`
   (?:with )?added .*, with(?:out)? (?:calcium|ca prop).*, with .*vitamin.*, regular, regular and quick.*, drained.*, rinsed.*, unheated, undiluted,
   ready to (?:drink|eat|bake), refrigerated, shelf[- ]stable, pasteurised, USDA commodity, includes .*,
   (?:pre)?packaged, bottled, contains .*, composite, from whole(?: bird)?, flesh, degermed, bolted, par fried,
-  made with (?:enriched|calcium|partially|nigari).*, exposed to.*, assorted .*, .*other than .*, crumbles, \\w+ off, plain
+  made with (?:enriched|calcium|partially|nigari).*, exposed to.*, assorted .*, .*other than .*, crumbles, \\w+ off, plain,
+  shop-bought, (?:in)?complete, special dietary, (?:all|any|mixed) flavours?.*, flavours not .*, remaining .*, link, entree,
+  from kid.*, America's beef roast, meat
 `);
 
 const ADJECTIVES = createAlternation(`

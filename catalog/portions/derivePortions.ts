@@ -21,6 +21,10 @@ const VESSEL_RULES: Record<'ml' | 'g', Rule<string[]>[]> = {
     [/./, ['glass']],
   ],
   g: [
+    [/^spices/i, ['teaspoon']],
+    [/^(margarine|salad dressing|cream substitute, liquid|sour cream|vinegar)/i, ['tablespoon']],
+    [/^ice creams/i, ['ice-cream-scoop']],
+    [/^(rennin|flan|puddings?|egg custards).*prepared/i, ['serving-113']],
     [
       /^(?!.*\b(prepared|diluted)).*frozen concentrate|^(sauce|dip|jams|jellies|syrups?|toppings?)\b/i,
       ['tablespoon'],
@@ -41,7 +45,7 @@ const LABEL_PRIORITIES: Rule<number>[] = [
   [/^cup|^half$/, 4],
   [/^tablespoon/, 5],
   [/^teaspoon/, 6],
-  [/\b(pack|box|can|jar|head|bunch|joint|bird|chicken|melon|loaf|leaf|sprig|block)$/, 7],
+  [/\b(pack|box|can|jar|head|bunch|joint|melon|loaf|leaf|sprig|block)$/, 7],
   [/^(extra|large|small|mini|jumbo|thin|thick|medium|\w+ size) /, 3],
 ];
 const WHOLE_ITEM_PRIORITY = 1;
@@ -49,18 +53,22 @@ const WHOLE_ITEM_PRIORITY = 1;
 const DEFAULT_PORTION_MAX_AMOUNT = 620;
 /** A portion below both limits, such as one cracker, is the default only as a last resort. */
 const SMALL_PORTION_LIMITS = { amount: 28, kcal: 30 } as const;
+/** Outside ready meals, these portions above `BULK_PORTION_MIN_AMOUNT` feed several people. */
+const BULK_LABEL_PATTERN = /\b(pack|box|joint|head|bunch)$/;
+const BULK_PORTION_MIN_AMOUNT = 200;
+const READY_MEAL_GROUP_CODE = '2200';
 const SPOON_LABEL_PATTERN = /spoon/;
 
-/** USDA names that start with the plural of a countable food, or with "Egg". */
+/** Fruit and vegetables, whose names end in a countable noun. */
 const COUNTABLE_GROUP_CODES = ['0900', '1100'];
 const COUNTABLE_NAME_PATTERN =
-  /\b(egg(?=,| *$)|muffin|cookie|biscuit|roll|pretzel|pastry|wafer|sandwich|burrito|taco|salad|sundae|cone|oyster|clam|mussel|prawn|sardine)|burger/i;
+  /\b(egg(?=,| *$)|muffin|cookie|biscuit|roll|pretzel|pastry|wafer|sandwich|burrito|taco(?! bell)|salad|sundae|cone|oyster|clam|mussel|prawn|sardine)|burger(?! king)/i;
 
 function getFoodNoun(food: UsdaFood, name: string): string {
   if (!COUNTABLE_GROUP_CODES.includes(food.groupCode)) {
-    return COUNTABLE_NAME_PATTERN.exec(name)?.[0].toLowerCase() ?? 'piece';
+    return COUNTABLE_NAME_PATTERN.exec(name)?.[0].toLowerCase() ?? 'serving';
   }
-  const lastWord = /([a-z-]+)(?:,|$)/.exec(name.toLowerCase())?.[1];
+  const lastWord = /([a-z-]+)(?:,| with|$)/.exec(name.toLowerCase())?.[1];
   return pluralize.singular(lastWord ?? 'piece');
 }
 
@@ -83,9 +91,6 @@ function createUsdaPortions(food: UsdaFood, name: string): CatalogPortion[] {
     ...food.measures.flatMap((measure) => createCountedServing(measure, foodNoun) ?? []),
   ]
     .map(({ label, grams }) => ({ label, amount: grams / gramsPerBaseUnit }))
-    .filter(
-      ({ amount }) => amount >= PORTION_AMOUNT_RANGE.min && amount <= PORTION_AMOUNT_RANGE.max,
-    )
     .sort((first, second) => getPriority(first) - getPriority(second));
 }
 
@@ -95,13 +100,17 @@ function selectDefaultPortion(portions: CatalogPortion[], food: UsdaFood): Catal
   const calculateKcal = (amount: number): number => (amount * food.nutrientsPer100Grams.kcal) / 100;
   const fitsOneSitting = ({ amount }: CatalogPortion): boolean =>
     amount <= DEFAULT_PORTION_MAX_AMOUNT && calculateKcal(amount) <= maxDefaultKcal;
+  const isBulk = ({ label, amount }: CatalogPortion): boolean =>
+    food.groupCode !== READY_MEAL_GROUP_CODE &&
+    BULK_LABEL_PATTERN.test(label) &&
+    amount > BULK_PORTION_MIN_AMOUNT;
   const isSmallItem = ({ label, amount }: CatalogPortion): boolean =>
     !SPOON_LABEL_PATTERN.test(label) &&
     amount < SMALL_PORTION_LIMITS.amount &&
     calculateKcal(amount) < SMALL_PORTION_LIMITS.kcal;
 
   const candidates = portions.filter(
-    (portion) => portion.label === 'serving' || fitsOneSitting(portion),
+    (portion) => portion.label === 'serving' || (fitsOneSitting(portion) && !isBulk(portion)),
   );
   const candidate = candidates.find((portion) => !isSmallItem(portion)) ?? candidates[0];
   if (candidate) return candidate;
@@ -112,7 +121,9 @@ function selectDefaultPortion(portions: CatalogPortion[], food: UsdaFood): Catal
 
 /** Returns the portions of a food that is not a staple, with unique labels and the default first. */
 export function derivePortions(food: UsdaFood, name: string): CatalogPortion[] {
-  const portions = [...createVesselPortions(food), ...createUsdaPortions(food, name)];
+  const portions = [...createVesselPortions(food), ...createUsdaPortions(food, name)].filter(
+    ({ amount }) => amount >= PORTION_AMOUNT_RANGE.min && amount <= PORTION_AMOUNT_RANGE.max,
+  );
   return [selectDefaultPortion(portions, food), ...portions].filter(
     (portion, index, all) => all.findIndex(({ label }) => label === portion.label) === index,
   );

@@ -1,5 +1,3 @@
-import pluralize from 'pluralize';
-
 import { applyRewrites, createAlternation, type Rule } from '../rules';
 import type { UsdaMeasure } from '../sources/usdaFoods';
 
@@ -8,9 +6,9 @@ export interface UnitMeasure {
   grams: number;
 }
 
-/** Exact amounts, which the app always offers, and yields, which nobody serves. */
+/** Exact amounts, which the app always offers, and yields and whole birds, which nobody serves. */
 const EXCLUDED_PATTERN =
-  /^(oz|fl oz|lb|g|grams?|ml|milliliter|liter|quart|cubic inch|recipe|raw pr g|pint)\b|from 1 lb|amount (of|to)|dry,? yields|with hulls|in shell|fl oz size/;
+  /^(oz|fl oz|lb|g|grams?|ml|milliliter|liter|quart|cubic inch|recipe|raw pr g|pint|chicken|bird|duck|goose|turkey|guinea|pheasant)\b|from 1 lb|amount (of|to)|dry,? yields|^fruit,? yields|cup,? crumbs|with hulls|in shell|fl oz size/;
 
 /** USDA writes a sub's length as its quantity: "6 inch, sub". */
 const SUB_LABELS_BY_LENGTH: Record<number, string> = { 6: 'six-inch sub', 12: 'footlong sub' };
@@ -35,7 +33,11 @@ const TEXT_REWRITES: Rule[] = [
   [/^ear\b/, 'cob'],
   [/^(portion|individual,? *$)/, 'serving'],
   [/(large|small) (curd|chips|pieces)/, ''],
+  [/^serving.*fun size.*/, 'small serving'],
+  [/^beets?\b/, 'beetroot'],
   [/miniature/, 'mini'],
+  [/^(lea|hal)ves/, '$1f'],
+  [/^berries/, 'berry'],
 ];
 
 const SIZE_PATTERN =
@@ -44,20 +46,22 @@ const SIZE_PATTERN =
 const UNIT_NOUNS = createAlternation(`
   cup, tablespoon, teaspoon, serving, piece, slice, steak, pack, packet, sachet, can, joint, fillet,
   cookie, bar, chop, cracker, container, patty, drumstick, thigh, pizza, sandwich, breast, pastry,
-  sausage, wing, egg roll, roll, cake, pie crust, pie, leg, pouch, muffin, biscuit, bottle, chicken,
-  bag, leaf, leaves, strip, back, potato, cob, waffle, half, halves, box, rib, order, pepper, bird,
+  sausage, wing, egg roll, roll, cake, pie crust, pie, leg, pouch, muffin, biscuit, bottle,
+  bag, leaf, strip, back, potato, cob, waffle, half, box, rib, order, pepper,
   burger, crust, chip, pancake, head, frankfurter, scoop, bagel, root, meal, rack, block, stick,
   burrito, neck, skin, pod, cube, stalk, doughnut, medallion, bean, pitta, tortilla, liver, shoot,
   shot, croissant, twist, matzo, cone, heart, egg, pad, bunch, spear, bowl, loaf, sundae, shell,
   enchilada, pat, bulb, floret, sprout, sprig, glass, cocktail, nugget, eclair, brownie, sheet,
-  wafer, cutlet, shank, taco, breadstick, wrap, corn dog, crisp, flower, ring, berry, berries,
+  wafer, cutlet, shank, taco, breadstick, wrap, corn dog, crisp, flower, ring, berry,
   carton, melon, meatball, tube, cupcake, bun, square, jar, pretzel, rusk, tablet, wrapper, tart,
   gizzard, hotcake, nut, kernel, quesadilla, tamale, puff, wedge, ball, mushroom, artichoke, prune,
-  tomato, onion, cherry, gherkin, crab, lobster, olive, date, fish, pocket, stem
+  tomato, onion, cherry, gherkin, crab, lobster, olive, date, fish, pocket, stem,
+  ladyfinger, saltine, crayfish
 `);
-const UNIT_PATTERN = new RegExp(`\\b${UNIT_NOUNS}s?\\b`);
+const UNIT_PATTERN = new RegExp(`\\b(${UNIT_NOUNS})(?:e?s)?\\b`);
 
 const SMALL_ITEM_MAX_GRAMS = 25;
+const COUNTED_SERVING_GRAMS = { min: 14, max: 120 } as const;
 
 /** Units that mean one whole food. */
 const WHOLE_FOOD_PATTERN = /^(fruit|item|each|unit)\b/;
@@ -77,13 +81,17 @@ export function createCountedServing(
 ): UnitMeasure | undefined {
   const unit = normalizeMeasure(measure, foodNoun);
   const isSeveralSmallItems = unit && unit.grams < SMALL_ITEM_MAX_GRAMS && measure.quantity > 2;
-  return isSeveralSmallItems ? { label: 'serving', grams: measure.grams } : undefined;
+  const isServingWeight =
+    measure.grams >= COUNTED_SERVING_GRAMS.min && measure.grams <= COUNTED_SERVING_GRAMS.max;
+  return isSeveralSmallItems && isServingWeight
+    ? { label: 'serving', grams: measure.grams }
+    : undefined;
 }
 
 function findUnitNoun(text: string, foodNoun: string): string | undefined {
   if (WHOLE_FOOD_PATTERN.test(text) && !text.startsWith('each, ')) return foodNoun;
-  const unit = UNIT_PATTERN.exec(text)?.[0];
-  if (unit) return pluralize.singular(unit);
+  const unit = UNIT_PATTERN.exec(text)?.[1];
+  if (unit) return unit;
   return SIZE_PATTERN.test(text) || text.startsWith(foodNoun) ? foodNoun : undefined;
 }
 

@@ -47,6 +47,15 @@ export function readStaples(): Staple[] {
   return readTable('staples.csv', stapleSchema);
 }
 
+/** Returns the names of foods that the naming rules get wrong, keyed by NDB number. */
+export function readNameOverrides(): Map<string, string> {
+  const rows = readTable(
+    'nameOverrides.csv',
+    z.object({ ndbNumber: ndbNumberSchema, name: z.string().min(1) }),
+  );
+  return new Map(rows.map(({ ndbNumber, name }) => [ndbNumber, name]));
+}
+
 export function readDishes(): Dish[] {
   return readTable('dishes.csv', dishSchema);
 }
