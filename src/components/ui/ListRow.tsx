@@ -25,17 +25,19 @@ interface ListRowProps extends RowActionProps {
   accessory?: ReactNode;
   onPress?: PressHandler;
   accessibilityLabel?: string;
+  /** False when an enclosing control carries the label. */
+  isAccessible?: boolean;
   testID?: string;
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, titleColor, subtitle, leading, value, hasChevron, accessory, onPress } = props;
-  const mainProps = {
+  const accessibilityProps = {
     'aria-label': props.accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', '),
     accessibilityActions: props.accessibilityActions,
     onAccessibilityAction: props.onAccessibilityAction,
-    style: styles.main,
   };
+  const groupProps = { accessible: true, role: 'group', ...accessibilityProps } as const;
   const content = (
     <>
       {leading}
@@ -67,11 +69,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <View style={styles.row} testID={props.testID}>
       {onPress ? (
-        <PressableScale onPress={onPress} {...mainProps}>
+        <PressableScale onPress={onPress} style={styles.main} {...accessibilityProps}>
           {content}
         </PressableScale>
       ) : (
-        <View accessible role="group" {...mainProps}>
+        <View style={styles.main} {...(props.isAccessible === false ? {} : groupProps)}>
           {content}
         </View>
       )}

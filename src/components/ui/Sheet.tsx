@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -15,7 +15,6 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { useEffect } from 'react';
 
 const ENTRY_OFFSET = 500;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -47,6 +46,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      pointerEvents="box-none"
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + SPACING.cardGap }]}
     >
@@ -93,7 +93,7 @@ export function Sheet(props: SheetProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   frame: { flexShrink: 1 },
   panel: {
     flexShrink: 1,

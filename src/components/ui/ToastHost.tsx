@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutStore } from '../../stores/layoutStore';
+import { useOverlayStore } from '../../stores/overlayStore';
 import { hideToast, useToastStore } from '../../stores/toastStore';
 import { RADII, SHADOWS, SPACING, TRANSITION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -13,12 +14,16 @@ import { Text } from './Text';
 const TOAST_DURATION_MS = 5000;
 const TOAST_HEIGHT = 48;
 
-/** Shows the latest `showToast` call above the bottom bar. It is mounted once, at the root. */
+/** Shows the latest `showToast` call clear of the bottom bar and sheets. It is mounted once, at the root. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const bottomBarHeight = useLayoutStore((state) => state.bottomBarHeight);
+  const isOverlayOpen = useOverlayStore((state) => state.overlays.size > 0);
+  const position = isOverlayOpen
+    ? { top: insets.top + SPACING.cardGap }
+    : { bottom: bottomBarHeight + SPACING.cardGap };
 
   useEffect(() => {
     if (toast === null) return;
@@ -35,7 +40,8 @@ export function ToastHost(): ReactNode {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: bottomBarHeight + SPACING.cardGap }]}
+      style={[styles.host, position]}
+      enabled={!isOverlayOpen}
     >
       {toast && (
         <Animated.View
