@@ -1,5 +1,77 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { convertFromMetric } from '../../domain/units/units';
+import { calculateBmi, classifyBmi } from '../../domain/weight/bmi';
+import type { WeightEntry } from '../../domain/weight/weightEntry';
+import { useDisplayUnits, useProfile } from '../../hooks/profile';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLatestWeightEntry } from '../../hooks/weights';
+import { useStackNavigation } from '../../navigation/stack';
+import { SPACING } from '../../theme/metrics';
+import { Card } from '../ui/Card';
+import { Figure } from '../ui/Figure';
+import { IconButton } from '../ui/IconButton';
+import { PressableScale } from '../ui/PressableScale';
+import { QueryView } from '../ui/QueryView';
+import { Text } from '../ui/Text';
+import { BMI_LABELS } from './bmiCategories';
 
-export function TodayWeightCard(): ReactNode {
-  return null;
+const CARD_HEIGHT = 104;
+
+function LatestWeight({ entry }: { entry: WeightEntry }): ReactNode {
+  const { formatNumber } = useFormatter();
+  const unit = useDisplayUnits().weight;
+  const bmi = calculateBmi(entry.weightKg, useProfile().heightCm);
+  return (
+    <View>
+      <Figure
+        value={formatNumber(convertFromMetric(entry.weightKg, unit), unit.decimalCount)}
+        unit={unit.symbol}
+      />
+      <Text variant="caption" color="onSurfaceVariant">
+        {`BMI ${formatNumber(bmi, 1)} · ${BMI_LABELS[classifyBmi(bmi)]}`}
+      </Text>
+    </View>
+  );
 }
+
+/** Today's half-width card. It opens Progress, and its plus button opens Add weight. */
+export function TodayWeightCard(): ReactNode {
+  const navigation = useStackNavigation();
+  const latestQuery = useLatestWeightEntry();
+  return (
+    <View style={styles.container}>
+      <QueryView query={latestQuery} skeletonHeight={CARD_HEIGHT}>
+        {(entry) => (
+          <Card variant="list" style={styles.card}>
+            <PressableScale
+              accessibilityHint="Opens Progress"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
+              style={styles.content}
+            >
+              <Text variant="caption" color="onSurfaceVariant">
+                Weight
+              </Text>
+              {entry ? <LatestWeight entry={entry} /> : <Text>No weigh-ins yet</Text>}
+            </PressableScale>
+            <View style={styles.addButton}>
+              <IconButton
+                icon="add"
+                variant="tonal"
+                accessibilityLabel="Add weight"
+                onPress={() => navigation.navigate('AddWeight')}
+              />
+            </View>
+          </Card>
+        )}
+      </QueryView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  card: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: 8, padding: SPACING.card },
+  addButton: { position: 'absolute', top: 6, right: 6 },
+});
