@@ -1,0 +1,5 @@
+import { checkBundles } from './native/checkBundles';
+import { checkConfiguration } from './native/checkConfiguration';
+
+checkConfiguration();
+checkBundles();
