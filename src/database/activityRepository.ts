@@ -1,0 +1,26 @@
+import { activitySchema, type Activity, type SavedActivity } from '../domain/tracking/activity';
+import { insertRows } from './insertRows';
+import type { SqlExecutor } from './sqlConnection';
+
+const ACTIVITY_COLUMNS = activitySchema.keyof().options;
+const SELECT_ACTIVITIES = `SELECT ${ACTIVITY_COLUMNS.join(', ')} FROM activity`;
+
+export function insertActivities(
+  executor: SqlExecutor,
+  activities: readonly Activity[],
+): Promise<void> {
+  return insertRows(executor, 'activity', ACTIVITY_COLUMNS, activities);
+}
+
+/** Returns the one activity that is not saved, or null. */
+export async function selectActiveActivity(executor: SqlExecutor): Promise<Activity | null> {
+  const [activity] = await executor.selectRows<Activity>(
+    `${SELECT_ACTIVITIES} WHERE state IN ('recording', 'paused', 'finished')`,
+  );
+  return activity ?? null;
+}
+
+/** Returns every saved activity, oldest first. */
+export function selectSavedActivities(executor: SqlExecutor): Promise<SavedActivity[]> {
+  return executor.selectRows(`${SELECT_ACTIVITIES} WHERE state = 'saved' ORDER BY date, startedAt`);
+}
