@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { PageIntro } from '../../components/settings/PageIntro';
+import { SettingsGroup } from '../../components/settings/SettingsGroup';
+import { SettingsRow } from '../../components/settings/SettingsRow';
+import { Screen } from '../../components/ui/Screen';
+
+export function PrivacyScreen(): ReactNode {
+  return (
+    <Screen title="Privacy">
+      <PageIntro
+        icon="lock-closed"
+        tone="success"
+        title="Your data is yours"
+        message="Oatmile has no account, no adverts, no analytics and no server. We never see what you log."
+      />
+      <SettingsGroup title="What stays on this phone">
+        <SettingsRow
+          icon="restaurant-outline"
+          title="Everything you log"
+          subtitle="Your profile, meals, water, weights, runs and walks. Food search uses a list inside the app."
+        />
+        <SettingsRow
+          icon="navigate-outline"
+          title="Your routes"
+          subtitle="Your location is used only for a run or walk that you start."
+        />
+        <SettingsRow
+          icon="footsteps-outline"
+          title="Your steps"
+          subtitle="Read from the phone’s step counter or Health Connect, only to show them to you."
+        />
+        <SettingsRow
+          icon="cloud-offline-outline"
+          title="No cloud backup"
+          subtitle="Your records are left out of iCloud and Google backups, so export them now and then."
+        />
+      </SettingsGroup>
+      <SettingsGroup title="What leaves it">
+        <SettingsRow
+          icon="map-outline"
+          title="Map requests to Mapbox"
+          subtitle="While a map is on screen, Mapbox receives your IP address and the area shown. To count its users, it also receives an identifier, your phone model and system version. Its location telemetry is off, and your route is drawn on the phone."
+        />
+        <SettingsRow
+          icon="share-outline"
+          title="Exports that you share"
+          subtitle="An export goes only where you send it. Anyone who has the file can read it."
+        />
+      </SettingsGroup>
+    </Screen>
+  );
+}
