@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/services';
 import { showToast } from '../stores/toastStore';
-import type { Resource } from './queryClient';
+import { refreshResources, type Resource } from './queryClient';
 import { useServices } from './useServices';
 
 export type WriteResult<Output> = { isSuccess: true; data: Output } | { isSuccess: false };
@@ -18,19 +18,10 @@ export function useWrite<Input = void, Output = void>(
   const services = useServices();
   const queryClient = useQueryClient();
 
-  async function refreshResource(resource: Resource): Promise<void> {
-    // Removed instead of invalidated, so that a screen never mounts with outdated data.
-    queryClient.removeQueries({
-      queryKey: [resource],
-      predicate: (query) => query.getObserversCount() === 0,
-    });
-    await queryClient.invalidateQueries({ queryKey: [resource] });
-  }
-
   return async (input) => {
     try {
       const data = await operation(services, input);
-      await Promise.all(changedResources.map(refreshResource));
+      await refreshResources(queryClient, changedResources);
       return { isSuccess: true, data };
     } catch (error) {
       console.error(`Write to ${changedResources.join(', ')} failed`, error);

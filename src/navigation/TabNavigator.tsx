@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useRecordingLifecycle } from '../hooks/useRecordingLifecycle';
 import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
+import { useYearlyTargetRefresh } from '../hooks/useYearlyTargetRefresh';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
@@ -13,6 +14,7 @@ import type { TabParams } from './routeParams';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useYearlyTargetRefresh();
   useReminderLifecycle();
   useRecordingLifecycle();
   return (
