@@ -6,7 +6,7 @@ import {
   parseDecimal,
   type NumberFieldSchema,
 } from '../numbers/numberField';
-import { convertToHeightCm, convertToImperialHeight } from '../units/height';
+import { convertToHeightCm, convertToImperialHeight, INCHES_PER_FOOT } from '../units/height';
 import { createUnitFieldSchema, type DisplayUnit, type UnitSystem } from '../units/units';
 import { AGE_RANGE, HEIGHT_CM_RANGE } from './profile';
 
@@ -37,15 +37,18 @@ export function createBirthYearFieldSchema(today: LocalDate): NumberFieldSchema 
 
 function createImperialHeightSchema(storedCm: number | undefined): HeightFormSchema {
   return heightFieldsSchema.transform((fields, context) => {
-    const heightCm = convertToHeightCm({
-      feet: parseDecimal(fields.feet) ?? NaN,
-      inches: parseDecimal(fields.inches.trim() || '0') ?? NaN,
-    });
+    const feet = parseDecimal(fields.feet) ?? NaN;
+    const inches = parseDecimal(fields.inches.trim() || '0');
+    if (inches === null || inches >= INCHES_PER_FOOT) {
+      context.addIssue({ code: 'custom', path: ['inches'], message: 'Enter 0 to 11 inches' });
+      return z.NEVER;
+    }
+    const heightCm = convertToHeightCm({ feet, inches });
     const isUnchanged =
       storedCm !== undefined && heightCm === convertToHeightCm(convertToImperialHeight(storedCm));
     if (isUnchanged) return { heightCm: storedCm };
     // "5.10" in the feet field usually means 5 ft 10 in, so fractional feet are refused.
-    if (Number.isInteger(parseDecimal(fields.feet)) && isInRange(heightCm, HEIGHT_CM_RANGE)) {
+    if (Number.isInteger(feet) && isInRange(heightCm, HEIGHT_CM_RANGE)) {
       return { heightCm };
     }
     const message = 'Enter a height between 3 ft 4 in and 8 ft 2 in';

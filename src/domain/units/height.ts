@@ -1,7 +1,7 @@
 import type { UnitSystem } from './units';
 
 const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 interface ImperialHeight {
   feet: number;
