@@ -6,6 +6,7 @@ import { calculateActivityKcal, type ActivityType } from '../../src/domain/track
 import { calculateDistanceM, unprojectPoint } from '../../src/domain/tracking/coordinate';
 import { createThumbnailPath } from '../../src/domain/tracking/routeThumbnail';
 import type { TrackPoint } from '../../src/domain/tracking/trackPoint';
+import { TYPICAL_SPEED_MPS } from '../tracking/RouteSimulator';
 import { GRID_ORIGIN } from '../tracking/streetGrid';
 import { generateStreetLoop, getLoopPosition } from '../tracking/streetLoop';
 import type { SeedContext } from './seedContext';
@@ -24,10 +25,7 @@ const WEEKLY_ROUTINES: Partial<Record<number, Routine>> = {
   1: { type: 'run', startTime: '18:05', lengthM: 5400, probability: 0.75 },
   3: { type: 'walk', startTime: '12:20', lengthM: 2900, probability: 0.65 },
 };
-const GAITS = {
-  run: { speedMps: 2.75, stepLengthM: 1.02 },
-  walk: { speedMps: 1.4, stepLengthM: 0.73 },
-};
+const STEP_LENGTH_M: Record<ActivityType, number> = { run: 1.02, walk: 0.73 };
 const MAX_START_DELAY_MS = 25 * 60_000;
 /** Older tracks are sparse, so that ten years are seeded in seconds. */
 const DETAILED_DAY_COUNT = 21;
@@ -40,7 +38,7 @@ function generateTrack(
   spacingM: number,
 ): { points: TrackPoint[]; distanceM: number; movingSec: number } {
   const loop = generateStreetLoop(routine.lengthM * (0.8 + 0.4 * generateRandom()), generateRandom);
-  const meanSpeedMps = GAITS[routine.type].speedMps * (0.94 + 0.12 * generateRandom());
+  const meanSpeedMps = TYPICAL_SPEED_MPS[routine.type] * (0.94 + 0.12 * generateRandom());
   const speedPhase = 2 * Math.PI * generateRandom();
   const points: TrackPoint[] = [];
   let distanceM = 0;
@@ -84,7 +82,7 @@ async function seedActivity(
       movingSec,
       distanceM,
       kcal: calculateActivityKcal(type, weightKg, movingSec),
-      steps: Math.round(distanceM / GAITS[type].stepLengthM),
+      steps: Math.round(distanceM / STEP_LENGTH_M[type]),
       thumbnailPath: createThumbnailPath(points),
     },
   ]);

@@ -24,3 +24,25 @@ export async function selectActiveActivity(executor: SqlExecutor): Promise<Activ
 export function selectSavedActivities(executor: SqlExecutor): Promise<SavedActivity[]> {
   return executor.selectRows(`${SELECT_ACTIVITIES} WHERE state = 'saved' ORDER BY date, startedAt`);
 }
+
+export async function selectActivity(executor: SqlExecutor, id: string): Promise<Activity | null> {
+  const [activity] = await executor.selectRows<Activity>(`${SELECT_ACTIVITIES} WHERE id = ?`, [id]);
+  return activity ?? null;
+}
+
+export async function updateActivity(
+  executor: SqlExecutor,
+  id: string,
+  changes: Partial<Activity>,
+): Promise<void> {
+  const columns = ACTIVITY_COLUMNS.filter((column) => column in changes);
+  await executor.runStatement(
+    `UPDATE activity SET ${columns.map((column) => `${column} = ?`).join(', ')} WHERE id = ?`,
+    [...columns.map((column) => changes[column] ?? null), id],
+  );
+}
+
+/** Also deletes the activity's track points and recording state. */
+export async function deleteActivity(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.runStatement('DELETE FROM activity WHERE id = ?', [id]);
+}

@@ -16,10 +16,12 @@ const TRACK_POINT_COLUMNS = [
   'movingMs',
 ] as const;
 
+const FROM_ACTIVITY_POINTS =
+  'FROM trackPoint WHERE activityKey = (SELECT activityKey FROM activity WHERE id = ?)';
 const SELECT_ACTIVITY_POINTS = `
   SELECT t, latE7 / ${UNITS_PER_DEGREE}.0 AS lat, lonE7 / ${UNITS_PER_DEGREE}.0 AS lon,
     accuracyCm / ${CM_PER_METER}.0 AS accuracyM, segment, movingMs
-  FROM trackPoint WHERE activityKey = (SELECT activityKey FROM activity WHERE id = ?)`;
+  ${FROM_ACTIVITY_POINTS}`;
 
 /** The activity must already be stored. */
 export async function insertTrackPoints(
@@ -56,4 +58,27 @@ export function selectTrackPoints(
     activityId,
     afterTime,
   ]);
+}
+
+export async function selectLastTrackPoint(
+  executor: SqlExecutor,
+  activityId: string,
+): Promise<TrackPoint | null> {
+  const [point] = await executor.selectRows<TrackPoint>(
+    `${SELECT_ACTIVITY_POINTS} ORDER BY t DESC LIMIT 1`,
+    [activityId],
+  );
+  return point ?? null;
+}
+
+/** Returns the time span of each segment that has more than one point. */
+export function selectSegmentPeriods(
+  executor: SqlExecutor,
+  activityId: string,
+): Promise<{ startTime: number; endTime: number }[]> {
+  return executor.selectRows(
+    `SELECT min(t) AS startTime, max(t) AS endTime ${FROM_ACTIVITY_POINTS}
+     GROUP BY segment HAVING count(*) > 1`,
+    [activityId],
+  );
 }

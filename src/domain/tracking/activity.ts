@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { localDateSchema } from '../dates/localDate';
+import { localDateSchema, toLocalDate } from '../dates/localDate';
 
 export const MIN_SAVED_DISTANCE_M = 50;
 export const MIN_SAVED_MOVING_SEC = 60;
@@ -31,6 +31,22 @@ export type ActivityType = SavedActivity['type'];
 /** `movingSec`, `kcal`, `steps` and `thumbnailPath` are calculated when the activity is finished. */
 export interface Activity extends Omit<SavedActivity, 'state'> {
   state: 'recording' | 'paused' | 'finished' | 'saved';
+}
+
+export function createActivity(id: string, type: ActivityType, startedAt: number): Activity {
+  return {
+    id,
+    type,
+    state: 'recording',
+    date: toLocalDate(startedAt),
+    startedAt,
+    endedAt: null,
+    movingSec: 0,
+    distanceM: 0,
+    kcal: 0,
+    steps: null,
+    thumbnailPath: '',
+  };
 }
 
 export function calculateActivityKcal(
