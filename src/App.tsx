@@ -12,6 +12,7 @@ import { ProfileContext, useProfileQuery } from './hooks/profile';
 import { useOnboardingFlag } from './hooks/useOnboardingFlag';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
+import { useRestartStore } from './stores/restartStore';
 import { FONT_SOURCES } from './theme/fonts';
 import { useColors } from './theme/useTheme';
 
@@ -51,6 +52,7 @@ function AppContent(): ReactNode {
 
 export function App({ services, onReady }: AppProps): ReactNode {
   const backgroundColor = useColors().background;
+  const restartCount = useRestartStore((state) => state.restartCount);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // After a font error the system font is used, which keeps the user's records reachable.
   const isReady = areFontsLoaded || fontError !== null;
@@ -63,7 +65,9 @@ export function App({ services, onReady }: AppProps): ReactNode {
       <StatusBar style="auto" />
       <KeyboardProvider>
         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-          <AppProviders services={services}>{isReady && <AppContent />}</AppProviders>
+          <AppProviders key={restartCount} services={services}>
+            {isReady && <AppContent />}
+          </AppProviders>
         </ErrorBoundary>
       </KeyboardProvider>
     </GestureHandlerRootView>
