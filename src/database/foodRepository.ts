@@ -47,6 +47,10 @@ export async function selectFood(executor: SqlExecutor, foodId: string): Promise
   return food ?? null;
 }
 
+export function selectOwnFoods(executor: SqlExecutor): Promise<Food[]> {
+  return selectFoods(executor, `WHERE source = 'user' ORDER BY name COLLATE NOCASE`);
+}
+
 /** Stores `food` and replaces its portions. Call it in a transaction. */
 export async function upsertFood(transaction: SqlExecutor, food: Food): Promise<void> {
   await insertRows(transaction, 'food', FOOD_COLUMNS, [food], { conflictColumn: 'id' });
@@ -58,4 +62,9 @@ export async function upsertFood(transaction: SqlExecutor, food: Food): Promise<
     isCustom: Number(portion.isCustom),
   }));
   await insertRows(transaction, 'portion', PORTION_COLUMNS, portionRows);
+}
+
+/** Also deletes the portions of the food. Diary entries keep their snapshots. */
+export async function deleteFood(executor: SqlExecutor, foodId: string): Promise<void> {
+  await executor.runStatement('DELETE FROM food WHERE id = ?', [foodId]);
 }

@@ -25,10 +25,10 @@ export const foodSnapshotSchema = nutrientsSchema.extend({
 });
 export type FoodSnapshot = z.infer<typeof foodSnapshotSchema>;
 
-export function createFoodSnapshot(
-  food: Pick<Food, 'id' | 'name' | 'emoji'> & NutrientDensity,
-  serving: Serving,
-): FoodSnapshot {
+/** The part of a food that a snapshot copies. */
+export type SnapshotSource = Pick<Food, 'id' | 'name' | 'emoji'> & NutrientDensity;
+
+export function createFoodSnapshot(food: SnapshotSource, serving: Serving): FoodSnapshot {
   const { id, label, amount } = serving.portion;
   return {
     foodName: food.name,

@@ -33,6 +33,11 @@ export function isUnitPortion(portion: Portion): boolean {
   return portion.id.startsWith('unit:');
 }
 
+/** True for the g and ml portions. */
+export function isBaseUnitPortion(portion: Portion): boolean {
+  return isUnitPortion(portion) && portion.amount === 1;
+}
+
 /** Returns the size of `serving` in the food's base unit. */
 export function calculateServingAmount(serving: Serving): number {
   return serving.quantity * serving.portion.amount;

@@ -1,8 +1,19 @@
-import pluralize from 'pluralize';
 import type { NumberFormatter } from '../locale/numberFormatter';
-import type { BaseUnit } from './food';
-import { calculateServingAmount, isUnitPortion, UNIT_PORTIONS, type Serving } from './serving';
 import type { UnitSystem } from '../units/units';
+import type { BaseUnit, Portion } from './food';
+import {
+  isCountableLabel,
+  parsePortionLabel,
+  pluralizeLabel,
+  singularizeLabel,
+} from './portionLabel';
+import {
+  calculateServingAmount,
+  isBaseUnitPortion,
+  isUnitPortion,
+  UNIT_PORTIONS,
+  type Serving,
+} from './serving';
 
 const FRACTION_GLYPHS = new Map([
   [0.25, '¼'],
@@ -10,12 +21,12 @@ const FRACTION_GLYPHS = new Map([
   [0.75, '¾'],
 ]);
 
-/** Matches a label that counts items (`1 egg`, `2 biscuits`), unlike `330 ml can`. */
-const COUNTED_LABEL_PATTERN = /^(\d{1,2})\s+(?!(?:g|ml|cl|oz|fl|inch|cm)\b)([^\d\s].*)$/i;
-/** Captures the text before the head noun, the head noun, and the qualifier after it. */
-const HEAD_NOUN_PATTERN = /^(.*?)([^\s,(]+)((?:\s*[,(]|\s+(?:of|with|without|in)\s).*)?$/i;
-const INVARIANT_WORD_PATTERN =
-  /^(small|medium|large|jumbo|mini|regular|whole|each|tbsp|tsp|oz|g|ml)$|[^a-z]$/i;
+const UNIT_TITLES = new Map([
+  [UNIT_PORTIONS.metric.g.id, 'Grams'],
+  [UNIT_PORTIONS.metric.ml.id, 'Millilitres'],
+  [UNIT_PORTIONS.imperial.g.id, 'Ounces'],
+  [UNIT_PORTIONS.imperial.ml.id, 'Fluid ounces'],
+]);
 
 /** Formats a quantity with quarters as fractions: `2`, `½`, `1¼`. */
 export function formatQuantity(quantity: number, formatter: NumberFormatter): string {
@@ -24,30 +35,27 @@ export function formatQuantity(quantity: number, formatter: NumberFormatter): st
   return quantity < 1 ? glyph : `${Math.floor(quantity)}${glyph}`;
 }
 
-function inflectLabel(label: string, inflectWord: (word: string) => string): string {
-  return label.replace(HEAD_NOUN_PATTERN, (_, prefix: string, noun: string, qualifier = '') =>
-    INVARIANT_WORD_PATTERN.test(noun) ? label : `${prefix}${inflectWord(noun)}${qualifier}`,
-  );
+/** Formats a portion without a quantity: `Large egg`, `Grams`. */
+export function formatPortionTitle({ id, label }: Portion): string {
+  return UNIT_TITLES.get(id) ?? label.charAt(0).toUpperCase() + label.slice(1);
 }
 
-/** Formats a serving as people say it: `2 large eggs`, `1½ bowls`, `137 g`. */
+/** Formats a serving as people say it: `2 large eggs`, `1½ bowls`, `137 g`, `2 × my bowl`. */
 export function formatServing({ portion, quantity }: Serving, formatter: NumberFormatter): string {
   if (isUnitPortion(portion)) {
-    return `${formatter.formatTrimmedNumber(quantity, 1)} ${portion.label}`;
+    const decimalCount = isBaseUnitPortion(portion) ? 1 : 2;
+    return `${formatter.formatTrimmedNumber(quantity, decimalCount)} ${portion.label}`;
   }
-  const [, itemsPerPortion = '1', itemLabel = portion.label] =
-    COUNTED_LABEL_PATTERN.exec(portion.label) ?? [];
-  const itemCount = quantity * Number(itemsPerPortion);
+  const { itemsPerPortion, itemLabel } = parsePortionLabel(portion.label);
+  const itemCount = quantity * itemsPerPortion;
   const countText = formatQuantity(itemCount, formatter);
 
-  if (/^[\d¼½¾]/.test(itemLabel))
-    return itemCount === 1 ? itemLabel : `${countText} × ${itemLabel}`;
-  if (itemCount > 1) return `${countText} ${inflectLabel(itemLabel, pluralize.plural)}`;
-  const isPluralLabel = Number(itemsPerPortion) > 1;
-  return `${countText} ${isPluralLabel ? inflectLabel(itemLabel, pluralize.singular) : itemLabel}`;
+  if (!isCountableLabel(itemLabel)) return `${countText} × ${itemLabel}`;
+  if (itemCount > 1) return `${countText} ${pluralizeLabel(itemLabel)}`;
+  return `${countText} ${itemsPerPortion > 1 ? singularizeLabel(itemLabel) : itemLabel}`;
 }
 
-/** Formats the weight or volume of a serving: `300 g`, `8.5 fl oz`. */
+/** Formats the weight or volume of a serving: `300 g`, `8.5 fl oz`, `0.04 oz`. */
 export function formatServingAmount(
   serving: Serving,
   baseUnit: BaseUnit,
@@ -56,5 +64,5 @@ export function formatServingAmount(
 ): string {
   const portion = UNIT_PORTIONS[unitSystem][baseUnit];
   const quantity = calculateServingAmount(serving) / portion.amount;
-  return formatServing({ portion, quantity }, formatter);
+  return `${formatter.formatTrimmedNumber(quantity, quantity < 0.1 ? 2 : 1)} ${portion.label}`;
 }
