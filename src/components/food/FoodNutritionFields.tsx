@@ -1,0 +1,80 @@
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { scaleNutrient } from '../../domain/food/densityFields';
+import { baseUnitSchema } from '../../domain/food/food';
+import { parseReferenceAmount, type FoodFormValues } from '../../domain/food/foodForm';
+import { parseDecimal } from '../../domain/numbers/numberField';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ChipGroup } from '../ui/ChipGroup';
+import { NumberField } from '../ui/FormField';
+import { SectionHeader } from '../ui/SectionHeader';
+import { NutrientFields } from './NutrientFields';
+
+const UNIT_OPTIONS = baseUnitSchema.options.map((value) => ({ value, label: value }));
+
+/** The nutrient values of the enclosing food form, per 100 or per serving. */
+export function FoodNutritionFields(): ReactNode {
+  const { formatNumber } = useFormatter();
+  const { control, setValue, trigger } = useFormContext<FoodFormValues>();
+  const { isSubmitted } = useFormState({ control });
+  const [baseUnit, basis, servingAmount, { kcal: kcalText, proteinG, carbG, fatG }] = useWatch({
+    control,
+    name: ['baseUnit', 'basis', 'servingAmount', 'nutrients'],
+  });
+
+  // The limits span several fields, but the form revalidates only the field that changed.
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [isSubmitted, trigger, baseUnit, basis, servingAmount, proteinG, carbG, fatG]);
+
+  const kcal = parseDecimal(kcalText);
+  const referenceAmount = parseReferenceAmount({ baseUnit, basis, servingAmount });
+  const conversionText =
+    basis === 'perServing' && kcal !== null && referenceAmount !== null
+      ? `${formatNumber(scaleNutrient(kcal, referenceAmount, 100))} kcal per 100 ${baseUnit}`
+      : 'As on the label';
+
+  return (
+    <>
+      <SectionHeader title="Nutrition" detail={conversionText} />
+      <View style={styles.options}>
+        <View style={styles.basis}>
+          <ChipGroup
+            accessibilityLabel="Values are"
+            options={[
+              { value: 'per100', label: `Per 100 ${baseUnit}` },
+              { value: 'perServing', label: 'Per serving' },
+            ]}
+            value={basis}
+            onChange={(value) => setValue('basis', value, { shouldDirty: true })}
+          />
+        </View>
+        <ChipGroup
+          accessibilityLabel="Measured in"
+          options={UNIT_OPTIONS}
+          value={baseUnit}
+          onChange={(value) => setValue('baseUnit', value, { shouldDirty: true })}
+        />
+      </View>
+      <NutrientFields
+        leadingField={
+          basis === 'perServing' && (
+            <NumberField
+              control={control}
+              name="servingAmount"
+              label="Serving size"
+              unit={baseUnit}
+              autoFocus
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 8 },
+  basis: { flexGrow: 1, maxWidth: '100%' },
+});

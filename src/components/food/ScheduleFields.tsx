@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import type { LocalDate } from '../../domain/dates/localDate';
+import { MEAL_LABELS, MEALS } from '../../domain/diary/meal';
+import { changeScheduleDate, type EntrySchedule } from '../../domain/food/entrySchedule';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { Calendar } from '../ui/Calendar';
+import { ChipGroup } from '../ui/ChipGroup';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { SwitchRow } from '../ui/SwitchRow';
+
+const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_LABELS[meal] }));
+
+interface ScheduleFieldsProps {
+  schedule: EntrySchedule;
+  initialStatus: EntrySchedule['status'];
+  hasDateRow: boolean;
+  onChange: (schedule: EntrySchedule) => void;
+}
+
+/** The meal, the Planned switch and the date of an entry. */
+export function ScheduleFields(props: ScheduleFieldsProps): ReactNode {
+  const { schedule, initialStatus, hasDateRow, onChange } = props;
+  const today = useToday();
+  const { formatDateTitle } = useFormatter();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  function selectDate(date: LocalDate): void {
+    onChange(changeScheduleDate(schedule, date, { today, initialStatus }));
+    setIsCalendarOpen(false);
+  }
+
+  return (
+    <>
+      <ChipGroup
+        accessibilityLabel="Meal"
+        options={MEAL_OPTIONS}
+        value={schedule.meal}
+        onChange={(meal) => onChange({ ...schedule, meal })}
+      />
+      <ListCard>
+        <SwitchRow
+          title="Planned"
+          subtitle="Counts once you mark it eaten"
+          value={schedule.status === 'planned'}
+          onChange={(isPlanned) =>
+            onChange({ ...schedule, status: isPlanned ? 'planned' : 'eaten' })
+          }
+        />
+        {hasDateRow && (
+          <ListRow
+            title="Date"
+            value={formatDateTitle(schedule.date, today)}
+            hasChevron
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        )}
+      </ListCard>
+      {isCalendarOpen && (
+        <Sheet title="Choose a date" onClose={() => setIsCalendarOpen(false)}>
+          <Calendar
+            initialDate={schedule.date}
+            selectedDates={[schedule.date]}
+            onPressDate={selectDate}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

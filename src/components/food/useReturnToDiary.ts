@@ -1,0 +1,13 @@
+import type { MealSlot } from '../../domain/diary/diaryEntry';
+import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useStackNavigation } from '../../navigation/stack';
+
+/** Returns the function that closes every stack screen and shows the Diary on `slot.date`. */
+export function useReturnToDiary(): (slot: MealSlot) => void {
+  const navigation = useStackNavigation();
+  const [, selectDate] = useSelectedDate();
+  return ({ date }) => {
+    selectDate(date);
+    navigation.popTo('Tabs', { screen: 'Diary' });
+  };
+}

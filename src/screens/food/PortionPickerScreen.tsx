@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ServingEditor } from '../../components/food/ServingEditor';
+import { useReturnToDiary } from '../../components/food/useReturnToDiary';
+import { IconButton } from '../../components/ui/IconButton';
+import { mergeStoredFood } from '../../domain/food/mergeStoredFood';
+import { getDefaultServing, isUnitPortion } from '../../domain/food/serving';
+import { useLogFoods } from '../../hooks/diary';
+import { useStoredFood } from '../../hooks/foods';
+import type { ScreenProps } from '../../navigation/routeParams';
+
+export function PortionPickerScreen(props: ScreenProps<'PortionPicker'>): ReactNode {
+  const { navigation, route } = props;
+  const { slot, shouldReturnOnSave } = route.params;
+  const logFoods = useLogFoods();
+  const returnToDiary = useReturnToDiary();
+  const storedFood = useStoredFood(route.params.food.id).data ?? null;
+  const food = mergeStoredFood(route.params.food, storedFood);
+  const initialServing = route.params.serving ?? getDefaultServing(food);
+  return (
+    <ServingEditor
+      title="Add food"
+      renderAction={() => (
+        <IconButton
+          icon="create-outline"
+          accessibilityLabel="Edit food"
+          onPress={() => navigation.navigate('FoodForm', { slot, food })}
+        />
+      )}
+      slot={slot}
+      source={food}
+      food={food}
+      initialServing={initialServing}
+      // A search for "8 oz milk" keeps its unit in either unit system.
+      extraPortion={isUnitPortion(initialServing.portion) ? initialServing.portion : undefined}
+      onSave={(serving, schedule) => logFoods({ ...schedule, items: [{ food, serving }] })}
+      onSaved={shouldReturnOnSave ? () => navigation.goBack() : returnToDiary}
+    />
+  );
+}
