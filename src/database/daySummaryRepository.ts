@@ -1,5 +1,5 @@
 import { addDays, listDates, type LocalDate } from '../domain/dates/localDate';
-import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import { filterByStatus, type DiaryEntry } from '../domain/diary/diaryEntry';
 import type { DaySummary } from '../domain/nutrition/daySummary';
 import { sumNutrients, type Nutrients } from '../domain/nutrition/nutrients';
 import type { SqlExecutor } from './sqlConnection';
@@ -25,12 +25,12 @@ export async function selectDaySummaries(
   const summaries: DaySummary[] = [];
   for (const date of listDates(startDate, dayCount)) {
     const dayEntries = entries.filter((entry) => entry.date === date);
-    const eatenEntries = dayEntries.filter((entry) => entry.status === 'eaten');
+    const eatenEntries = filterByStatus(dayEntries, 'eaten');
     summaries.push({
       date,
       targets: await selectTargets(executor, date),
       eaten: sumNutrients(eatenEntries),
-      planned: sumNutrients(dayEntries.filter((entry) => entry.status === 'planned')),
+      planned: sumNutrients(filterByStatus(dayEntries, 'planned')),
       eatenEntryCount: eatenEntries.length,
       exerciseKcal: exerciseTotals.find((total) => total.date === date)?.kcal ?? 0,
     });

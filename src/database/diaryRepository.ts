@@ -1,5 +1,5 @@
 import type { LocalDate } from '../domain/dates/localDate';
-import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import type { DiaryEntry, EntryStatus } from '../domain/diary/diaryEntry';
 import { insertRows } from './insertRows';
 import { decodeSnapshot, encodeSnapshot, SNAPSHOT_COLUMNS, type SnapshotRow } from './snapshotRow';
 import type { SqlExecutor } from './sqlConnection';
@@ -7,9 +7,9 @@ import type { SqlExecutor } from './sqlConnection';
 const OWN_COLUMNS = ['id', 'date', 'meal', 'status', 'createdAt'] as const;
 const ENTRY_COLUMNS = [...OWN_COLUMNS, ...SNAPSHOT_COLUMNS];
 
-type DiaryEntryRow = Pick<DiaryEntry, (typeof OWN_COLUMNS)[number]> & SnapshotRow;
+export type DiaryEntryRow = Pick<DiaryEntry, (typeof OWN_COLUMNS)[number]> & SnapshotRow;
 
-function decodeDiaryEntry(row: DiaryEntryRow): DiaryEntry {
+export function decodeDiaryEntry(row: DiaryEntryRow): DiaryEntry {
   const { id, date, meal, status, createdAt } = row;
   return { id, date, meal, status, createdAt, ...decodeSnapshot(row) };
 }
@@ -42,6 +42,17 @@ export function upsertDiaryEntries(
 ): Promise<void> {
   const rows = entries.map((entry) => ({ ...entry, ...encodeSnapshot(entry) }));
   return insertRows(executor, 'diaryEntry', ENTRY_COLUMNS, rows, { conflictColumn: 'id' });
+}
+
+export async function updateEntryStatus(
+  executor: SqlExecutor,
+  entryIds: readonly string[],
+  status: EntryStatus,
+): Promise<void> {
+  await executor.runStatement(
+    'UPDATE diaryEntry SET status = ? WHERE id IN (SELECT value FROM json_each(?))',
+    [status, JSON.stringify(entryIds)],
+  );
 }
 
 export async function deleteDiaryEntries(

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates/localDate';
-import type { Nutrients } from './nutrients';
+import { sumNutrients, type Nutrients } from './nutrients';
 
 export interface DaySummary {
   date: LocalDate;
@@ -17,4 +17,22 @@ export function calculateBudgetKcal(summary: DaySummary): number {
 /** Negative when the day is over its budget. */
 export function calculateRemainingKcal(summary: DaySummary): number {
   return calculateBudgetKcal(summary) - summary.eaten.kcal;
+}
+
+/** Returns the day's totals once every planned entry is eaten. */
+export function calculateProjectedNutrients(summary: DaySummary): Nutrients {
+  return sumNutrients([summary.eaten, summary.planned]);
+}
+
+/** As `calculateRemainingKcal`, once every planned entry is eaten. */
+export function calculateProjectedRemainingKcal(summary: DaySummary): number {
+  return calculateRemainingKcal(summary) - summary.planned.kcal;
+}
+
+/** Subtracts whole grams, so the result agrees with the displayed figures. Negative when over. */
+export function calculateRemainingGrams(
+  summary: DaySummary,
+  macroKey: Exclude<keyof Nutrients, 'kcal'>,
+): number {
+  return Math.round(summary.targets[macroKey]) - Math.round(summary.eaten[macroKey]);
 }

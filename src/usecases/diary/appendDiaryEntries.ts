@@ -1,5 +1,6 @@
 import { selectLastCreatedAt, upsertDiaryEntries } from '../../database/diaryRepository';
 import type { SqlExecutor } from '../../database/sqlConnection';
+import { updateFoodsLastUsedAt } from '../../database/updateFoodsLastUsedAt';
 import {
   getDefaultStatus,
   type DiaryEntry,
@@ -15,7 +16,10 @@ export interface EntryDestination extends MealSlot {
   status?: EntryStatus;
 }
 
-/** Stores one new entry for each of `snapshots`, after the existing entries of the day. */
+/**
+ * Stores one new entry for each of `snapshots`, after the existing entries of the day, and sets
+ * `lastUsedAt` of their foods.
+ */
 export async function appendDiaryEntries(
   transaction: SqlExecutor,
   { clock, generateId }: Pick<StorageServices, 'clock' | 'generateId'>,
@@ -33,5 +37,7 @@ export async function appendDiaryEntries(
     createdAt: firstCreatedAt + index,
   }));
   await upsertDiaryEntries(transaction, entries);
+  const foodIds = snapshots.flatMap(({ serving }) => (serving ? [serving.foodId] : []));
+  await updateFoodsLastUsedAt(transaction, foodIds, clock.getTime());
   return entries;
 }

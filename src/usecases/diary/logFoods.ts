@@ -15,12 +15,11 @@ export interface LogSnapshotsInput extends EntryDestination {
   snapshots: readonly FoodSnapshot[];
 }
 
-/** Adds entries and marks their foods as used, which copies a catalog food into the user's data. */
+/** Adds entries and stores their foods, which copies a catalog food into the user's data. */
 export function logFoods(services: StorageServices, input: LogFoodsInput): Promise<DiaryEntry[]> {
   return services.database.runTransaction(async (transaction) => {
     for (const { food } of input.items) {
-      const currentFood = mergeStoredFood(food, await selectFood(transaction, food.id));
-      await upsertFood(transaction, { ...currentFood, lastUsedAt: services.clock.getTime() });
+      await upsertFood(transaction, mergeStoredFood(food, await selectFood(transaction, food.id)));
     }
     const snapshots = input.items.map(({ food, serving }) => createFoodSnapshot(food, serving));
     return appendDiaryEntries(transaction, services, snapshots, input);
