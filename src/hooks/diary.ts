@@ -2,10 +2,13 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import {
   deleteDiaryEntries,
   selectDiaryEntries,
+  updateEntryStatus,
   upsertDiaryEntries,
 } from '../database/diaryRepository';
-import type { LocalDate } from '../domain/dates/localDate';
-import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import { addDays, type LocalDate } from '../domain/dates/localDate';
+import { createDiaryDay, type DiaryDay } from '../domain/diary/diaryDay';
+import type { DiaryEntry, EntryStatus } from '../domain/diary/diaryEntry';
+import { copyEntries, type CopyEntriesInput } from '../usecases/diary/copyEntries';
 import {
   logFoods,
   logSnapshots,
@@ -28,12 +31,33 @@ export function useDiaryEntries(date: LocalDate): UseQueryResult<DiaryEntry[]> {
   });
 }
 
+export function useDiaryDay(date: LocalDate): UseQueryResult<DiaryDay> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['diary', 'dayWithPrevious', date],
+    queryFn: async () =>
+      createDiaryDay(date, await selectDiaryEntries(database, addDays(date, -1), date)),
+    placeholderData: keepPreviousData,
+  });
+}
+
 export function useLogFoods(): Write<LogFoodsInput, DiaryEntry[]> {
   return useWrite(logFoods, DIARY_RESOURCES);
 }
 
 export function useLogSnapshots(): Write<LogSnapshotsInput, DiaryEntry[]> {
   return useWrite(logSnapshots, DIARY_RESOURCES);
+}
+
+export function useCopyEntries(): Write<CopyEntriesInput, DiaryEntry[]> {
+  return useWrite(copyEntries, DIARY_RESOURCES);
+}
+
+export function useSetEntryStatus(): Write<{ entryIds: readonly string[]; status: EntryStatus }> {
+  return useWrite(
+    ({ database }, { entryIds, status }) => updateEntryStatus(database, entryIds, status),
+    DIARY_RESOURCES,
+  );
 }
 
 /** Stores edited entries, or restores deleted ones under their ids. */

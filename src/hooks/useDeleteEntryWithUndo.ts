@@ -1,16 +1,21 @@
-import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import { listEntryIds, type DiaryEntry, type EntryGroup } from '../domain/diary/diaryEntry';
 import { showToast } from '../stores/toastStore';
 import { useDeleteDiaryEntries, useSaveDiaryEntries } from './diary';
 import type { Write } from './useWrite';
 
-export function useDeleteEntryWithUndo(): Write<DiaryEntry> {
+export function useDeleteEntryGroupWithUndo(): Write<EntryGroup> {
   const deleteEntries = useDeleteDiaryEntries();
   const saveEntries = useSaveDiaryEntries();
-  return async (entry) => {
-    const result = await deleteEntries([entry.id]);
+  return async ({ name, entries }) => {
+    const result = await deleteEntries(listEntryIds(entries));
     if (result.isSuccess) {
-      showToast({ message: `${entry.foodName} deleted`, onUndo: () => saveEntries([entry]) });
+      showToast({ message: `${name} deleted`, onUndo: () => saveEntries(entries) });
     }
     return result;
   };
+}
+
+export function useDeleteEntryWithUndo(): Write<DiaryEntry> {
+  const deleteGroup = useDeleteEntryGroupWithUndo();
+  return (entry) => deleteGroup({ name: entry.foodName, entries: [entry] });
 }

@@ -1,7 +1,9 @@
 import type { MealSlot } from '../../domain/diary/diaryEntry';
+import { SavedMealsScreen } from '../../screens/diary/SavedMealsScreen';
+import { Stack } from '../stack';
 
 export type DiaryParams = {
   SavedMeals: { slot: MealSlot };
 };
 
-export const diaryRoutes = <></>;
+export const diaryRoutes = <Stack.Screen name="SavedMeals" component={SavedMealsScreen} />;

@@ -1,6 +1,52 @@
 import type { ReactNode } from 'react';
+import { BackToTodayButton } from '../../components/diary/BackToTodayButton';
+import { CalendarButton } from '../../components/diary/CalendarButton';
+import { DayMenu } from '../../components/diary/DayMenu';
+import { DaySections } from '../../components/diary/DaySections';
+import { DaySummaryCard } from '../../components/diary/DaySummaryCard';
+import { MealSection } from '../../components/diary/MealSection';
+import { WeekStrip } from '../../components/diary/WeekStrip';
+import { QueryView } from '../../components/ui/QueryView';
 import { TabScreen } from '../../components/ui/TabScreen';
+import { createDiaryDay } from '../../domain/diary/diaryDay';
+import { MEALS } from '../../domain/diary/meal';
+import { useDaySummary } from '../../hooks/daySummaries';
+import { useDiaryDay } from '../../hooks/diary';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useToday } from '../../hooks/useToday';
 
 export function DiaryScreen(): ReactNode {
-  return <TabScreen title="Diary">{null}</TabScreen>;
+  const { formatDateTitle, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const [date] = useSelectedDate();
+  const summaryQuery = useDaySummary(date);
+  const dayQuery = useDiaryDay(date);
+  return (
+    <TabScreen
+      // The shorter title leaves room for `BackToTodayButton`.
+      title={date === today ? formatDateTitle(date, today) : formatRelativeDate(date, today)}
+      actions={
+        <>
+          <BackToTodayButton />
+          <CalendarButton />
+          <DayMenu key={date} day={dayQuery.data ?? createDiaryDay(date, [])} />
+        </>
+      }
+    >
+      <WeekStrip />
+      <QueryView query={summaryQuery} skeletonHeight={78}>
+        {(summary) => <DaySummaryCard summary={summary} />}
+      </QueryView>
+      <QueryView query={dayQuery} skeletonHeight={420}>
+        {(day) => (
+          <DaySections date={day.date}>
+            {MEALS.map((meal) => (
+              <MealSection key={meal} day={day} meal={meal} />
+            ))}
+          </DaySections>
+        )}
+      </QueryView>
+    </TabScreen>
+  );
 }

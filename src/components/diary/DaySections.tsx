@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocalDate } from '../../domain/dates/localDate';
+import { SPACING } from '../../theme/metrics';
+
+/** A column of entry cards. Rows animate when the day is edited, but not when `date` changes. */
+export function DaySections({
+  date,
+  children,
+}: {
+  date: LocalDate;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View key={date} collapsable={false} style={styles.sections}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.cardGap },
+});

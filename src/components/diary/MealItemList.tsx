@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPortion } from '../../domain/diary/diaryText';
+import type { FoodSnapshot } from '../../domain/diary/foodSnapshot';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Text } from '../ui/Text';
+import { EmojiTile } from '../ui/Tile';
+
+function MealItem({ item }: { item: FoodSnapshot }): ReactNode {
+  const formatter = useFormatter();
+  const portionText = formatPortion(item, formatter);
+  const kcalText = formatter.formatNumber(item.kcal);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${item.foodName}, ${portionText}, ${kcalText} kcal`}
+      style={styles.item}
+    >
+      <EmojiTile emoji={item.emoji} size={32} />
+      <Text variant="captionStrong" style={styles.name}>
+        {item.foodName}
+        <Text variant="caption" color="onSurfaceVariant">{` · ${portionText}`}</Text>
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant">
+        {kcalText}
+      </Text>
+    </View>
+  );
+}
+
+/** The read-only contents of a saved meal. */
+export function MealItemList({ items }: { items: readonly FoodSnapshot[] }): ReactNode {
+  return (
+    <View style={styles.list}>
+      {items.map((item, index) => (
+        <MealItem key={index} item={item} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calculateRemainingKcal, type DaySummary } from '../../domain/nutrition/daySummary';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { AnimatedFigure } from '../ui/AnimatedFigure';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { CalorieBreakdown } from './CalorieBreakdown';
+import { CalorieRing } from './CalorieRing';
+
+const RING_SIZE = 116;
+const COMPACT_RING_SIZE = 84;
+
+export function CalorieCard({ summary }: { summary: DaySummary }): ReactNode {
+  const { formatNumber } = useFormatter();
+  const isCompact = useIsCompactLayout();
+  const remainingKcal = calculateRemainingKcal(summary);
+  const isOverBudget = remainingKcal < 0;
+  const displayedKcal = Math.abs(remainingKcal);
+  const caption = isOverBudget ? 'kcal over' : 'kcal left';
+  return (
+    <Card variant="main" style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.figures}>
+          <View accessible role="group" aria-label={`${formatNumber(displayedKcal)} ${caption}`}>
+            <AnimatedFigure variant="display" value={displayedKcal} />
+            <Text color={isOverBudget ? 'warning' : 'onSurfaceVariant'} style={styles.caption}>
+              {caption}
+            </Text>
+          </View>
+          {!isCompact && <CalorieBreakdown summary={summary} />}
+        </View>
+        <CalorieRing summary={summary} size={isCompact ? COMPACT_RING_SIZE : RING_SIZE} />
+      </View>
+      {isCompact && <CalorieBreakdown summary={summary} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  figures: { flex: 1, gap: 10 },
+  caption: { marginTop: -4 },
+});
