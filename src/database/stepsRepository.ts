@@ -24,3 +24,16 @@ export function upsertDailySteps(
 ): Promise<void> {
   return insertRows(executor, 'dailySteps', STEPS_COLUMNS, records, { conflictColumn: 'date' });
 }
+
+/** Adds `stepCount` to the `live` count of `date`. A `history` record is left unchanged. */
+export async function addLiveSteps(
+  executor: SqlExecutor,
+  date: LocalDate,
+  stepCount: number,
+): Promise<void> {
+  await executor.runStatement(
+    `INSERT INTO dailySteps (date, steps, source) VALUES (?, ?, 'live')
+     ON CONFLICT (date) DO UPDATE SET steps = steps + excluded.steps WHERE source = 'live'`,
+    [date, stepCount],
+  );
+}

@@ -1,6 +1,81 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/dates/localDate';
+import { calculateFraction } from '../../domain/numbers/arithmetic';
+import { sumWaterMl } from '../../domain/water/waterLog';
+import { GLASS_ML, isWaterGoalReached } from '../../domain/water/waterProgress';
+import { useProfile } from '../../hooks/profile';
+import { useToday } from '../../hooks/useToday';
+import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
+import { useLogWaterWithUndo, useWaterLogs } from '../../hooks/water';
+import { useStackNavigation } from '../../navigation/stack';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { PressableScale } from '../ui/PressableScale';
+import { ProgressBar } from '../ui/ProgressBar';
+import { QueryView } from '../ui/QueryView';
+import { WaterTile } from './WaterTile';
+import { WaterTotal } from './WaterTotal';
 
-export function TodayWaterCard(props: { date: LocalDate }): ReactNode {
-  return null;
+function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number }): ReactNode {
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const profile = useProfile();
+  const formatVolume = useVolumeFormatter();
+  const logWater = useLogWaterWithUndo(date);
+  const glassMl = GLASS_ML[profile.unit];
+
+  function openLog(): void {
+    if (date < today) navigation.navigate('PastWater', { date });
+    else navigation.popTo('Tabs', { screen: 'Water' });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PressableScale
+        aria-label={`Water: ${formatVolume(totalMl)} of ${formatVolume(profile.waterGoalMl)}`}
+        onPress={openLog}
+        style={styles.summary}
+      >
+        <WaterTile icon={isWaterGoalReached(totalMl, profile) ? 'checkmark-circle' : 'water'} />
+        <View style={styles.progress}>
+          <WaterTotal totalMl={totalMl} />
+          <ProgressBar color="water" fraction={calculateFraction(totalMl, profile.waterGoalMl)} />
+        </View>
+      </PressableScale>
+      {date <= today && (
+        <Button
+          label={`+${formatVolume(glassMl)}`}
+          accessibilityLabel={`+${formatVolume(glassMl)} of water`}
+          size="small"
+          variant="tonal"
+          onPress={() => logWater(glassMl)}
+          style={styles.button}
+        />
+      )}
+    </Card>
+  );
 }
+
+export function TodayWaterCard({ date }: { date: LocalDate }): ReactNode {
+  const logsQuery = useWaterLogs(date);
+  return (
+    <QueryView query={logsQuery} skeletonHeight={72}>
+      {(logs) => <WaterSummaryCard date={date} totalMl={sumWaterMl(logs)} />}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 14,
+  },
+  summary: { flexGrow: 100, flexDirection: 'row', alignItems: 'center', gap: 10, maxWidth: '100%' },
+  progress: { flexGrow: 1, flexShrink: 1, gap: 5 },
+  // At large text sizes the button wraps, and fills its own line.
+  button: { flexGrow: 10, paddingHorizontal: 10 },
+});

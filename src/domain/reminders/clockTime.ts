@@ -29,8 +29,8 @@ export function toClockTime(timestamp: number): ClockTime {
   return lightFormat(timestamp, 'HH:mm');
 }
 
-/** Returns `time` on a fixed day without a DST change, for APIs that take a whole date. */
-export function toReferenceDate(time: ClockTime): Date {
+/** Returns `time` in epoch milliseconds, on a fixed day that has no DST change. */
+export function toReferenceTime(time: ClockTime): number {
   const { hour, minute } = parseClockTime(time);
-  return new Date(2026, 0, 15, hour, minute);
+  return new Date(2026, 0, 15, hour, minute).getTime();
 }

@@ -1,5 +1,17 @@
+import { calculateFraction } from '../numbers/arithmetic';
 import type { Profile } from '../profile/profile';
-import { convertFromMetric, convertToMetric, DISPLAY_UNITS } from '../units/units';
+import {
+  convertFromMetric,
+  convertToMetric,
+  DISPLAY_UNITS,
+  ML_PER_FLUID_OUNCE,
+  type UnitSystem,
+} from '../units/units';
+
+export const GLASS_ML: Record<UnitSystem, number> = {
+  metric: 250,
+  imperial: 8 * ML_PER_FLUID_OUNCE,
+};
 
 export type WaterGoal = Pick<Profile, 'waterGoalMl' | 'unit'>;
 
@@ -16,4 +28,17 @@ export function calculateRemainingWaterMl(totalMl: number, goal: WaterGoal): num
 
 export function isWaterGoalReached(totalMl: number, goal: WaterGoal): boolean {
   return calculateRemainingWaterMl(totalMl, goal) <= 0;
+}
+
+/** Returns the fill, in [0, 1], of each glass of the goal. The last glass holds the remainder. */
+export function calculateGlassFractions(totalMl: number, goal: WaterGoal): number[] {
+  const { volume } = DISPLAY_UNITS[goal.unit];
+  const totalAmount = convertFromMetric(totalMl, volume);
+  const goalAmount = convertFromMetric(goal.waterGoalMl, volume);
+  const glassAmount = convertFromMetric(GLASS_ML[goal.unit], volume);
+  return Array.from({ length: Math.ceil(goalAmount / glassAmount) }, (_, index) => {
+    const precedingAmount = index * glassAmount;
+    const capacity = Math.min(glassAmount, goalAmount - precedingAmount);
+    return calculateFraction(totalAmount - precedingAmount, capacity);
+  });
 }

@@ -13,7 +13,7 @@ import type { Services } from '../../services/services';
 
 export type ReminderServices = Pick<Services, 'database' | 'clock' | 'reminderScheduler'>;
 
-interface SyncOptions {
+export interface SyncOptions {
   /** Also schedules the requests that are already pending, which sets their alarms again. */
   shouldRescheduleAll?: boolean;
 }
