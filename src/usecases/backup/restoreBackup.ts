@@ -1,0 +1,71 @@
+import { selectActiveActivity } from '../../database/activityRepository';
+import { COLLECTION_STORES } from '../../database/backup/collectionStores';
+import { deleteAllRows } from '../../database/backup/eraseDatabase';
+import { upsertLastExportDate } from '../../database/lastExportRepository';
+import { upsertProfile } from '../../database/profileRepository';
+import { upsertReminderSettings } from '../../database/reminderRepository';
+import type { SqlExecutor } from '../../database/sqlConnection';
+import { BackupError } from '../../domain/backup/backupError';
+import {
+  COLLECTION_NAMES,
+  type BackupHeader,
+  type CollectionName,
+  type RecordBatch,
+} from '../../domain/backup/backupFormat';
+import type { PickedFile } from '../../services/fileTransfer';
+import { syncReminders, type ReminderServices } from '../reminders/syncReminders';
+import type { ProgressListener } from './progressListener';
+import { readBackup } from './readBackup';
+
+function insertCollection<Name extends CollectionName>(
+  transaction: SqlExecutor,
+  name: Name,
+  batch: RecordBatch,
+): Promise<void> {
+  return COLLECTION_STORES[name].insertRecords(transaction, batch[name]);
+}
+
+async function replaceRecords(
+  transaction: SqlExecutor,
+  file: PickedFile,
+  onProgress?: ProgressListener,
+): Promise<BackupHeader> {
+  const activity = await selectActiveActivity(transaction);
+  if (activity !== null) {
+    throw new BackupError('activeRecording', `Activity ${activity.id} has state ${activity.state}`);
+  }
+  await deleteAllRows(transaction);
+  const header = await readBackup(file, onProgress, async (batch) => {
+    for (const name of COLLECTION_NAMES) await insertCollection(transaction, name, batch);
+  });
+  await upsertProfile(transaction, header.profile);
+  if (header.reminderSettings !== null) {
+    await upsertReminderSettings(transaction, header.reminderSettings);
+  }
+  await upsertLastExportDate(transaction, header.exportDate);
+  return header;
+}
+
+async function rescheduleReminders(
+  services: ReminderServices,
+  header: BackupHeader,
+): Promise<void> {
+  // A new phone has not been asked for the notification permission yet.
+  if (header.reminderSettings?.enabled) await services.reminderScheduler.requestPermission();
+  await syncReminders(services, { shouldRescheduleAll: true });
+}
+
+/** Replaces every record with those of `file` in one transaction. A rejection changes nothing. */
+export async function restoreBackup(
+  services: ReminderServices,
+  file: PickedFile,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const header = await services.database.runTransaction((transaction) =>
+    replaceRecords(transaction, file, onProgress),
+  );
+  // The records are committed, and the next launch or foreground synchronizes reminders again.
+  await rescheduleReminders(services, header).catch((error: unknown) =>
+    console.warn('Rescheduling reminders after a restore failed', error),
+  );
+}
