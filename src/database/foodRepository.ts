@@ -47,8 +47,11 @@ export async function selectFood(executor: SqlExecutor, foodId: string): Promise
   return food ?? null;
 }
 
-export function selectOwnFoods(executor: SqlExecutor): Promise<Food[]> {
-  return selectFoods(executor, `WHERE source = 'user' ORDER BY name COLLATE NOCASE`);
+/** Sorted by name. SQLite's collations would put accented initials after Z. */
+export async function selectOwnFoods(executor: SqlExecutor): Promise<Food[]> {
+  const foods = await selectFoods(executor, `WHERE source = 'user'`);
+  const collator = new Intl.Collator();
+  return foods.sort((first, second) => collator.compare(first.name, second.name));
 }
 
 /** Stores `food` and replaces its portions. Call it in a transaction. */

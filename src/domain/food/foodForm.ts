@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { NumberFormatter } from '../locale/numberFormatter';
 import { createDensityFieldsSchema, getNutrientsPer100 } from './densityFields';
-import { FIELD_DECIMAL_COUNT } from './fieldPrecision';
+import { FIELD_DECIMAL_COUNT, restoreStoredPrecision } from './fieldPrecision';
 import {
   FOOD_NAME_MAX_LENGTH,
   PORTION_AMOUNT_RANGE,
@@ -74,12 +74,18 @@ export function parseReferenceAmount(values: BasisValues): number | null {
 /** Yields null for a row with both fields empty. */
 function createPortionRowSchema(
   unitPortion: Portion,
+  storedPortions: readonly Portion[] = [],
 ): z.ZodType<PortionRow | null, PortionRowValues> {
-  const identitySchema = z.object({ portionId: z.string().nullable() });
+  const filledRowSchema = createPortionFormSchema(unitPortion)
+    .and(z.object({ portionId: z.string().nullable() }))
+    .transform((row) => {
+      const storedAmount = storedPortions.find(({ id }) => id === row.portionId)?.amount;
+      return { ...row, amount: restoreStoredPrecision(row.amount, storedAmount) };
+    });
   return z
     .custom<PortionRowValues>()
     .transform((row) => (`${row.label}${row.amount}`.trim() === '' ? null : row))
-    .pipe(createPortionFormSchema(unitPortion).and(identitySchema).nullable());
+    .pipe(filledRowSchema.nullable());
 }
 
 function appendServingPortion(portions: PortionRow[], servingAmount: number | null): PortionRow[] {
@@ -109,7 +115,7 @@ export function createFoodFormSchema(
           ? createQuantityFieldSchema(unitPortion)
           : z.string().transform(() => null),
       nutrients: createDensityFieldsSchema(referenceAmount, baseUnit, storedFood),
-      portions: z.array(createPortionRowSchema(unitPortion)),
+      portions: z.array(createPortionRowSchema(unitPortion, storedFood?.portions)),
     })
     .transform(({ name, description, emoji, servingAmount, nutrients, portions }) => ({
       ...nutrients,

@@ -17,6 +17,8 @@ const IRREGULAR_PLURALS = new Map([
   ['chilli', 'chillies'],
   ['mango', 'mangoes'],
 ]);
+/** Captures the singular of the plurals that `pluralize` would end in `y`. */
+const IRREGULAR_SINGULAR_PATTERN = /^((?:cook|brown|blond|toast|smooth|vegg)ie|chilli)e?s$/i;
 
 interface PortionLabel {
   itemsPerPortion: number;
@@ -44,5 +46,8 @@ export function pluralizeLabel(itemLabel: string): string {
 }
 
 export function singularizeLabel(itemLabel: string): string {
-  return inflectLabel(itemLabel, pluralize.singular);
+  return inflectLabel(
+    itemLabel,
+    (noun) => IRREGULAR_SINGULAR_PATTERN.exec(noun)?.[1] ?? pluralize.singular(noun),
+  );
 }
