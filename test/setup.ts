@@ -7,6 +7,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
+  LayoutAnimationConfig: ({ children }: { children: unknown }) => children,
 }));
 
 // Jest has no layout engine. The package's own jestSetup mocks an export that 2.0.2 lacks.

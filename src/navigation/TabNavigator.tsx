@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useRecordingLifecycle } from '../hooks/useRecordingLifecycle';
 import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
+import { useStepLifecycle } from '../hooks/useStepLifecycle';
 import { useYearlyTargetRefresh } from '../hooks/useYearlyTargetRefresh';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   useYearlyTargetRefresh();
   useReminderLifecycle();
+  useStepLifecycle();
   useRecordingLifecycle();
   return (
     <Tab.Navigator

@@ -5,24 +5,38 @@ import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useTheme';
 
+const PROJECTED_OPACITY = 0.3;
+
 interface ProgressBarProps {
   /** In [0, 1]. */
   fraction: number;
+  /** In [0, 1]. Drawn as a tint behind `fraction`. */
+  projectedFraction?: number;
   color: ColorName;
 }
 
-/** Decorative: the text beside it states the same values. */
-export function ProgressBar({ fraction, color }: ProgressBarProps): ReactNode {
-  const colors = useColors();
+function BarFill({ fraction, color, opacity }: ProgressBarProps & { opacity: number }): ReactNode {
+  const backgroundColor = useColors()[color];
   const animatedFraction = useAnimatedTarget(fraction);
-  const fillStyle = useAnimatedStyle(() => ({ width: `${animatedFraction.get() * 100}%` }));
+  const widthStyle = useAnimatedStyle(() => ({ width: `${animatedFraction.get() * 100}%` }));
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
-      <Animated.View style={[styles.bar, { backgroundColor: colors[color] }, fillStyle]} />
+    <Animated.View style={[styles.bar, styles.fill, { backgroundColor, opacity }, widthStyle]} />
+  );
+}
+
+/** Decorative: the text beside it states the same values. */
+export function ProgressBar({ fraction, projectedFraction, color }: ProgressBarProps): ReactNode {
+  return (
+    <View aria-hidden style={[styles.bar, { backgroundColor: useColors().surfaceVariant }]}>
+      {projectedFraction !== undefined && (
+        <BarFill fraction={projectedFraction} color={color} opacity={PROJECTED_OPACITY} />
+      )}
+      <BarFill fraction={fraction} color={color} opacity={1} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: 3, overflow: 'hidden' },
+  fill: { position: 'absolute' },
 });
