@@ -10,6 +10,9 @@ export const SHADOWS = {
   floating: '0px 6px 20px rgba(0, 0, 0, 0.14)',
 } as const;
 
+/** The opacity of planned amounts in rings and bars. */
+export const PROJECTED_OPACITY = 0.3;
+
 export const VALUE_ANIMATION_MS = 300;
 export const TRANSITION_MS = 200;
 export const SPRING_CONFIG = { damping: 24, stiffness: 280, mass: 0.7 } as const;

@@ -34,7 +34,6 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
               title={action.label}
               titleColor={tone.foreground}
               subtitle={action.description}
-              accessibilityLabel={action.label}
               leading={<IconTile icon={action.icon} size={40} {...tone} />}
               onPress={() => {
                 onClose();

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, type CircleProps } from 'react-native-svg';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
+import { PROJECTED_OPACITY } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -11,24 +12,42 @@ const TRACK_DOT_COUNT = 20;
 interface ProgressRingProps {
   /** In [0, 1]. */
   fraction: number;
+  /** In [0, 1]. Drawn as a tint behind `fraction`. */
+  projectedFraction?: number;
   size: number;
   strokeWidth: number;
   hasDottedTrack?: boolean;
   children?: ReactNode;
 }
 
-/** A calorie ring that fills clockwise from the top, around `children`. */
-export function ProgressRing(props: ProgressRingProps): ReactNode {
-  const { fraction, size, strokeWidth, hasDottedTrack, children } = props;
-  const colors = useColors();
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
+interface ArcProps extends CircleProps {
+  fraction: number;
+  circumference: number;
+}
+
+function Arc({ fraction, circumference, ...circleProps }: ArcProps): ReactNode {
   const animatedFraction = useAnimatedTarget(fraction);
-  const arcProps = useAnimatedProps(() => ({
+  const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedFraction.get()),
     // A round cap draws a dot even for an arc of zero length.
     strokeOpacity: animatedFraction.get() > 0 ? 1 : 0,
   }));
+  return (
+    <AnimatedCircle
+      {...circleProps}
+      stroke={useColors().calories}
+      strokeDasharray={[circumference, circumference]}
+      animatedProps={animatedProps}
+    />
+  );
+}
+
+/** A calorie ring that fills clockwise from the top, around `children`. */
+export function ProgressRing(props: ProgressRingProps): ReactNode {
+  const { fraction, projectedFraction, size, strokeWidth, hasDottedTrack, children } = props;
+  const colors = useColors();
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
   const circleProps = {
     cx: size / 2,
     cy: size / 2,
@@ -37,6 +56,7 @@ export function ProgressRing(props: ProgressRingProps): ReactNode {
     strokeLinecap: 'round',
     strokeWidth,
   } as const;
+  const arcProps = { ...circleProps, circumference };
   const trackProps = hasDottedTrack
     ? {
         stroke: colors.outline,
@@ -50,12 +70,10 @@ export function ProgressRing(props: ProgressRingProps): ReactNode {
       <View aria-hidden style={styles.graphic}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} {...trackProps} />
-          <AnimatedCircle
-            {...circleProps}
-            stroke={colors.calories}
-            strokeDasharray={[circumference, circumference]}
-            animatedProps={arcProps}
-          />
+          {projectedFraction !== undefined && (
+            <Arc {...arcProps} fraction={projectedFraction} opacity={PROJECTED_OPACITY} />
+          )}
+          <Arc {...arcProps} fraction={fraction} />
         </Svg>
       </View>
       {children}
