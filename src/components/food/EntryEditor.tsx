@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { getDefaultStatus, type DiaryEntry, type MealSlot } from '../../domain/diary/diaryEntry';
+import { projectDaySummary } from '../../domain/food/dayProjection';
 import { isSameSchedule, type EntrySchedule } from '../../domain/food/entrySchedule';
 import type { Nutrients } from '../../domain/nutrition/nutrients';
 import { useDaySummary } from '../../hooks/daySummaries';
@@ -58,6 +59,7 @@ export function EntryEditor<Values extends FieldValues, Output>(
   const summaryQuery = useDaySummary(schedule.date);
   // A save refreshes the summary before the screen closes, which would count the entry twice.
   const summaryBeforeSave = useFrozenValue(summaryQuery.data, isSubmitting);
+  const draft = { ...nutrients, status: schedule.status };
 
   async function saveEntry(output: Output): Promise<void> {
     const result = await onSave(output, schedule);
@@ -82,10 +84,8 @@ export function EntryEditor<Values extends FieldValues, Output>(
       <QueryView query={summaryQuery} skeletonHeight={PREVIEW_CARD_HEIGHT}>
         {(summary) => (
           <NutrientPreviewCard
-            nutrients={nutrients}
-            status={schedule.status}
-            summary={summaryBeforeSave ?? summary}
-            replacedEntry={entry}
+            draft={draft}
+            projectedDay={projectDaySummary(summaryBeforeSave ?? summary, draft, entry)}
           />
         )}
       </QueryView>

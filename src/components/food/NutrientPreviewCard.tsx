@@ -1,80 +1,91 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DiaryEntry, EntryStatus } from '../../domain/diary/diaryEntry';
-import { projectDayTotals } from '../../domain/food/dayProjection';
+import type { EntryStatus } from '../../domain/diary/diaryEntry';
 import { calculateFraction } from '../../domain/numbers/arithmetic';
-import { calculateBudgetKcal, type DaySummary } from '../../domain/nutrition/daySummary';
+import { calculateRemainingKcal, type DaySummary } from '../../domain/nutrition/daySummary';
+import { describeMacroBalance } from '../../domain/nutrition/macroBalance';
 import type { Nutrients } from '../../domain/nutrition/nutrients';
 import { useFormatter } from '../../hooks/useFormatter';
-import { MACROS } from '../nutrition/macros';
+import { MACROS, type Macro } from '../nutrition/macros';
+import { CalorieRing } from '../today/CalorieRing';
 import { AnimatedFigure } from '../ui/AnimatedFigure';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
-import { ProgressRing } from '../ui/ProgressRing';
 import { Stat, StatRow } from '../ui/Stat';
 import { Text } from '../ui/Text';
 
-interface NutrientPreviewCardProps {
-  nutrients: Nutrients;
-  status: EntryStatus;
-  summary: DaySummary;
-  replacedEntry?: DiaryEntry;
+const BALANCE_SUFFIXES: Record<EntryStatus, string> = {
+  eaten: 'after this',
+  planned: 'after your plan',
+};
+
+interface MacroPreviewProps {
+  macro: Macro;
+  grams: number;
+  projectedDay: DaySummary;
 }
 
-/** The figures are those of the entry. The ring and bars show its day once it is saved. */
-export function NutrientPreviewCard(props: NutrientPreviewCardProps): ReactNode {
-  const { nutrients, status, summary, replacedEntry } = props;
+function MacroPreview({ macro, grams, projectedDay }: MacroPreviewProps): ReactNode {
+  const formatter = useFormatter();
+  const { statusText, isGoalReached } = describeMacroBalance(projectedDay, macro.key, formatter);
+  const fraction = calculateFraction(
+    projectedDay.eaten[macro.key],
+    projectedDay.targets[macro.key],
+  );
+  const gramsText = formatter.formatNumber(grams, grams < 100 ? 1 : 0);
+  return (
+    <View style={styles.macro}>
+      <Stat label={macro.label} value={gramsText} unit="g" isTabular />
+      <ProgressBar fraction={fraction} color={macro.color} />
+      <Text variant="footnote" color={isGoalReached ? 'success' : 'onSurfaceVariant'}>
+        {statusText}
+      </Text>
+    </View>
+  );
+}
+
+interface NutrientPreviewCardProps {
+  draft: Nutrients & { status: EntryStatus };
+  /** The result of `projectDaySummary` for `draft`. */
+  projectedDay: DaySummary;
+}
+
+/** The figures are those of `draft`. The ring, bars and captions show its day once it is saved. */
+export function NutrientPreviewCard({ draft, projectedDay }: NutrientPreviewCardProps): ReactNode {
   const { formatNumber } = useFormatter();
-  const dayTotals = projectDayTotals(summary, { ...nutrients, status }, replacedEntry);
-  const budgetKcal = calculateBudgetKcal(summary);
-
-  function formatBalance(remainingValue: number, unit: string): string {
-    const roundedValue = Math.round(remainingValue);
-    return `${formatNumber(Math.abs(roundedValue))} ${unit} ${roundedValue < 0 ? 'over' : 'left'}`;
-  }
-
-  const balanceSuffix = status === 'planned' ? 'after your plan' : 'after this';
-  const balanceText = `${formatBalance(budgetKcal - dayTotals.kcal, 'kcal')} ${balanceSuffix}`;
+  const remainingKcal = calculateRemainingKcal(projectedDay);
+  const isOverBudget = remainingKcal < 0;
+  const balanceText = [
+    formatNumber(Math.abs(remainingKcal)),
+    isOverBudget ? 'kcal over' : 'kcal left',
+    BALANCE_SUFFIXES[draft.status],
+  ].join(' ');
   return (
     <Card variant="main" style={styles.card}>
-      <View
-        accessible
-        role="group"
-        aria-label={`${formatNumber(nutrients.kcal)} kcal, ${balanceText}`}
-        style={styles.calories}
-      >
-        <View style={styles.figure}>
-          <AnimatedFigure variant="display" value={nutrients.kcal} unit="kcal" />
-          <Text variant="caption" color="onSurfaceVariant">
+      <View style={styles.calories}>
+        <View
+          accessible
+          role="group"
+          aria-label={`${formatNumber(draft.kcal)} kcal, ${balanceText}`}
+          style={styles.figure}
+        >
+          <AnimatedFigure variant="display" value={draft.kcal} unit="kcal" />
+          <Text variant="caption" color={isOverBudget ? 'warning' : 'onSurfaceVariant'}>
             {balanceText}
           </Text>
         </View>
-        <ProgressRing
-          fraction={calculateFraction(dayTotals.kcal, budgetKcal)}
-          size={64}
-          strokeWidth={7}
-        >
-          <Icon name="flame" size={22} />
-        </ProgressRing>
+        <View aria-hidden>
+          <CalorieRing summary={projectedDay} size={66} />
+        </View>
       </View>
       <StatRow>
-        {MACROS.map(({ key, label, color }) => (
-          <View key={key} style={styles.macro}>
-            <Stat
-              label={label}
-              value={formatNumber(nutrients[key], nutrients[key] < 100 ? 1 : 0)}
-              unit="g"
-              isTabular
-            />
-            <ProgressBar
-              fraction={calculateFraction(dayTotals[key], summary.targets[key])}
-              color={color}
-            />
-            <Text variant="footnote" color="onSurfaceVariant">
-              {formatBalance(summary.targets[key] - dayTotals[key], 'g')}
-            </Text>
-          </View>
+        {MACROS.map((macro) => (
+          <MacroPreview
+            key={macro.key}
+            macro={macro}
+            grams={draft[macro.key]}
+            projectedDay={projectedDay}
+          />
         ))}
       </StatRow>
     </Card>
@@ -83,7 +94,7 @@ export function NutrientPreviewCard(props: NutrientPreviewCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingTop: 10, paddingBottom: 14 },
-  calories: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  calories: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   figure: { flex: 1 },
   macro: { flex: 1, gap: 4 },
 });

@@ -47,7 +47,7 @@ export function PortionGrid(props: PortionGridProps): ReactNode {
         <PortionTile
           title="+ Portion"
           detail="Your own"
-          accessibilityLabel="Your own portions"
+          accessibilityLabel="Add portion, your own"
           onPress={onPressAdd}
         />
       )}

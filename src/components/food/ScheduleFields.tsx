@@ -1,17 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import type { LocalDate } from '../../domain/dates/localDate';
-import { MEAL_LABELS, MEALS } from '../../domain/diary/meal';
 import { changeScheduleDate, type EntrySchedule } from '../../domain/food/entrySchedule';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
+import { MealChips } from '../diary/MealChips';
 import { Calendar } from '../ui/Calendar';
-import { ChipGroup } from '../ui/ChipGroup';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
-
-const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_LABELS[meal] }));
 
 interface ScheduleFieldsProps {
   schedule: EntrySchedule;
@@ -34,12 +31,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactNode {
 
   return (
     <>
-      <ChipGroup
-        accessibilityLabel="Meal"
-        options={MEAL_OPTIONS}
-        value={schedule.meal}
-        onChange={(meal) => onChange({ ...schedule, meal })}
-      />
+      <MealChips value={schedule.meal} onChange={(meal) => onChange({ ...schedule, meal })} />
       <ListCard>
         <SwitchRow
           title="Planned"

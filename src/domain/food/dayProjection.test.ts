@@ -1,7 +1,7 @@
 import type { DiaryEntry } from '../diary/diaryEntry';
 import { createQuickAddSnapshot } from '../diary/quickAdd';
 import type { DaySummary } from '../nutrition/daySummary';
-import { projectDayTotals } from './dayProjection';
+import { projectDaySummary } from './dayProjection';
 
 function createNutrients(kcal: number) {
   return { kcal, proteinG: kcal / 10, carbG: kcal / 20, fatG: kcal / 50 };
@@ -38,8 +38,10 @@ test.each([
     { ...savedEntry, date: '2027-01-08' },
     1100,
   ],
-] as const)('projectDayTotals %s', (_, status, replacedEntry, expectedKcal) => {
+] as const)('projectDaySummary %s', (_, status, replacedEntry, expectedKcal) => {
   const draft = { ...createNutrients(100), status };
 
-  expect(projectDayTotals(summary, draft, replacedEntry)).toEqual(createNutrients(expectedKcal));
+  expect(projectDaySummary(summary, draft, replacedEntry).eaten).toEqual(
+    createNutrients(expectedKcal),
+  );
 });

@@ -1,0 +1,51 @@
+import { fillField, openScenario, openTab, tapButton, tapRadio, test } from '../fixtures';
+import { captureScreen, scrollToEnd } from './captureScreen';
+
+test('entry editor screens', async ({ page }) => {
+  await openScenario(page, 'one_month');
+  await openTab(page, 'Diary');
+  await page.getByTestId('meal-section-breakfast').getByTestId('diary-entry').first().tap();
+  await captureScreen(page, 'food-entry-1');
+  await tapButton(page, /^Date/);
+  await captureScreen(page, 'food-entry-2-date');
+  await page.getByRole('checkbox', { name: /Sunday.* 10 January/ }).tap();
+  await scrollToEnd(page);
+  await captureScreen(page, 'food-entry-3-moved');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'food-entry-4-discard');
+});
+
+test('own food screens', async ({ page }) => {
+  await openScenario(page, 'empty_day');
+  await tapButton(page, 'Settings');
+  await tapButton(page, /^My foods/);
+  await captureScreen(page, 'food-own-1-empty');
+  await tapButton(page, 'Create food');
+  await captureScreen(page, 'food-form-1-new');
+  await fillField(page, 'Calories', '950');
+  await fillField(page, 'Fat', '120');
+  await fillField(page, 'Portion 1 size', '2500');
+  await tapButton(page, 'Save food');
+  await captureScreen(page, 'food-form-2-errors');
+  await fillField(page, 'Name', 'Gran’s maple and pecan granola with toasted coconut flakes');
+  await tapRadio(page, 'Per serving');
+  await fillField(page, 'Serving size', '45');
+  await fillField(page, 'Calories', '110');
+  await fillField(page, 'Protein', '4.5');
+  await fillField(page, 'Carbs', '26');
+  await fillField(page, 'Fat', '9');
+  await fillField(page, 'Portion 1 name', 'bowl');
+  await fillField(page, 'Portion 1 size', '60');
+  await captureScreen(page, 'food-form-3-per-serving');
+  await tapButton(page, 'Choose an icon');
+  await captureScreen(page, 'food-form-4-icon');
+  await tapRadio(page, 'nut');
+  await tapButton(page, 'Save food');
+  await tapButton(page, 'Create food');
+  await fillField(page, 'Name', 'Lentil soup');
+  await fillField(page, 'Brand or note (optional)', 'Sunday batch');
+  await fillField(page, 'Calories', '72');
+  await tapButton(page, 'Save food');
+  await page.getByRole('button', { name: /^Lentil soup/ }).waitFor();
+  await captureScreen(page, 'food-own-2-list');
+});
