@@ -29,3 +29,11 @@ export async function deleteEntryRow(foodName: string) {
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await flushUpdates();
 }
+
+/** Returns the food names of the visible rows, in screen order. Each row's label starts with one. */
+export function listEntryNames(): string[] {
+  return screen
+    .queryAllByTestId('diary-entry')
+    .map((row) => within(row).getByRole('button', { name: /kcal/ }))
+    .map((button) => button.props.accessibilityLabel.split(',')[0]);
+}

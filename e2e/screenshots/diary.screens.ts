@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import {
+  fillField,
+  openScenario,
+  openTab,
+  startTouchDrag,
+  tapButton,
+  tapRadio,
+  test,
+} from '../fixtures';
+import { captureScreen, scrollToEnd } from './captureScreen';
+
+const LONG_NAME = 'Grandma’s slow-roasted lamb shoulder with rosemary and garlic';
+
+function tapCalendarDate(page: Page, name: RegExp) {
+  return page.getByRole('checkbox', { name }).tap();
+}
+
+test('Today screens', async ({ page }) => {
+  await openScenario(page, 'one_month');
+  await captureScreen(page, 'today-1-filled');
+  await scrollToEnd(page);
+  await captureScreen(page, 'today-2-entries');
+  await tapRadio(page, /Thursday/);
+  await captureScreen(page, 'today-3-another-day');
+
+  await page.evaluate(
+    (foodName) =>
+      previewServices.database.runStatement(
+        `UPDATE diaryEntry SET foodName = ?, kcal = kcal * 15, proteinG = proteinG * 15,
+         carbG = carbG * 15, fatG = fatG * 15`,
+        [foodName],
+      ),
+    LONG_NAME,
+  );
+  await page.reload();
+  await page.getByText('kcal over').waitFor();
+  await captureScreen(page, 'today-4-over-target');
+  await openTab(page, 'Diary');
+  await captureScreen(page, 'diary-long-names');
+});
+
+test('empty Today and Diary screens', async ({ page }) => {
+  await openScenario(page, 'empty_day');
+  await captureScreen(page, 'today-5-empty');
+  await openTab(page, 'Diary');
+  await captureScreen(page, 'diary-empty');
+  await tapButton(page, 'Day options');
+  await tapButton(page, 'Saved meals');
+  await captureScreen(page, 'diary-saved-meals-empty');
+});
+
+test('Diary screens', async ({ page }) => {
+  await openScenario(page, 'one_month');
+  await openTab(page, 'Diary');
+  await captureScreen(page, 'diary-1-filled');
+  await scrollToEnd(page);
+  await captureScreen(page, 'diary-2-planned');
+
+  const firstRow = page.getByTestId('meal-section-breakfast').getByTestId('diary-entry').first();
+  const endTouch = await startTouchDrag(firstRow, { x: -130, y: 0 });
+  await captureScreen(page, 'diary-3-swipe');
+  await endTouch();
+  await captureScreen(page, 'diary-4-undo');
+
+  await tapButton(page, 'Lunch options');
+  await captureScreen(page, 'diary-5-meal-menu');
+  await tapButton(page, 'Copy lunch');
+  await tapCalendarDate(page, / 11 January/);
+  await tapCalendarDate(page, / 13 January/);
+  await captureScreen(page, 'diary-6-copy');
+  await tapButton(page, 'Copy to 2 days');
+  await tapButton(page, 'Calendar');
+  await captureScreen(page, 'diary-7-calendar');
+  await tapCalendarDate(page, / 13 January/);
+  await captureScreen(page, 'diary-8-future-day');
+
+  await tapButton(page, 'Lunch options');
+  await tapButton(page, 'Save as a meal');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'diary-save-meal-error');
+  await fillField(page, 'Meal name', 'Office lunch');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Day options');
+  await captureScreen(page, 'diary-9-day-menu');
+  await tapButton(page, 'Saved meals');
+  await captureScreen(page, 'diary-saved-meals');
+});
