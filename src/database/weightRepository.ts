@@ -1,30 +1,45 @@
 import type { LocalDate } from '../domain/dates/localDate';
+import type { DateRange } from '../domain/weight/movingAverage';
 import { weightEntrySchema, type WeightEntry } from '../domain/weight/weightEntry';
-import { insertRows } from './insertRows';
-import type { SqlExecutor, SqlValue } from './sqlConnection';
+import { formatPlaceholders, insertRows } from './insertRows';
+import type { SqlExecutor } from './sqlConnection';
 
 const WEIGHT_COLUMNS = weightEntrySchema.keyof().options;
 const SELECT_ENTRIES = `SELECT ${WEIGHT_COLUMNS.join(', ')} FROM weightEntry`;
 
-async function selectOneEntry(
-  executor: SqlExecutor,
-  clauses: string,
-  parameters: readonly SqlValue[] = [],
-): Promise<WeightEntry | null> {
-  const sql = `${SELECT_ENTRIES} ${clauses} LIMIT 1`;
-  const [entry] = await executor.selectRows<WeightEntry>(sql, parameters);
+export async function selectFirstWeightEntry(executor: SqlExecutor): Promise<WeightEntry | null> {
+  const [entry] = await executor.selectRows<WeightEntry>(`${SELECT_ENTRIES} ORDER BY date LIMIT 1`);
   return entry ?? null;
 }
 
-export function selectLatestWeightEntry(executor: SqlExecutor): Promise<WeightEntry | null> {
-  return selectOneEntry(executor, 'ORDER BY date DESC');
+export async function selectLatestWeightEntry(executor: SqlExecutor): Promise<WeightEntry | null> {
+  const [entry] = await executor.selectRows<WeightEntry>(
+    `${SELECT_ENTRIES} ORDER BY date DESC LIMIT 1`,
+  );
+  return entry ?? null;
 }
 
-export function selectWeightEntry(
+/** Returns the entries of `range`, oldest first. */
+export function selectWeightEntriesInRange(
   executor: SqlExecutor,
-  date: LocalDate,
-): Promise<WeightEntry | null> {
-  return selectOneEntry(executor, 'WHERE date = ?', [date]);
+  range: DateRange,
+): Promise<WeightEntry[]> {
+  return executor.selectRows(`${SELECT_ENTRIES} WHERE date BETWEEN ? AND ? ORDER BY date`, [
+    range.startDate,
+    range.endDate,
+  ]);
+}
+
+/** Returns up to `maxCount` entries dated on or before `endDate`, newest first. */
+export function selectWeightEntriesUntil(
+  executor: SqlExecutor,
+  endDate: LocalDate,
+  maxCount: number,
+): Promise<WeightEntry[]> {
+  return executor.selectRows(`${SELECT_ENTRIES} WHERE date <= ? ORDER BY date DESC LIMIT ?`, [
+    endDate,
+    maxCount,
+  ]);
 }
 
 /** Replaces any stored entry with the same date. */
@@ -33,4 +48,12 @@ export function upsertWeightEntries(
   entries: readonly WeightEntry[],
 ): Promise<void> {
   return insertRows(executor, 'weightEntry', WEIGHT_COLUMNS, entries, { conflictColumn: 'date' });
+}
+
+export async function deleteWeightEntries(
+  executor: SqlExecutor,
+  dates: readonly LocalDate[],
+): Promise<void> {
+  const sql = `DELETE FROM weightEntry WHERE date IN (${formatPlaceholders(dates.length)})`;
+  await executor.runStatement(sql, dates);
 }

@@ -14,6 +14,9 @@ export const weightEntrySchema = z.object({
 });
 export type WeightEntry = z.infer<typeof weightEntrySchema>;
 
+/** A dated weight, whether or not it is stored. */
+export type WeightReading = Pick<WeightEntry, 'date' | 'weightKg'>;
+
 /** Creates the schema of a weight field that is typed in `unit` and yields kilograms. */
 export function createWeightFieldSchema(unit: DisplayUnit, storedKg?: number): NumberFieldSchema {
   return createUnitFieldSchema({

@@ -1,6 +1,73 @@
 import type { ReactNode } from 'react';
+import { AverageChangesCard } from '../../components/progress/AverageChangesCard';
+import { BmiCard } from '../../components/progress/BmiCard';
+import { WeeklyCaloriesCard } from '../../components/progress/calories/WeeklyCaloriesCard';
+import { GoalCard } from '../../components/progress/GoalCard';
+import { GoalReachedCard } from '../../components/progress/GoalReachedCard';
+import { NoWeightsCard } from '../../components/progress/NoWeightsCard';
+import { RecentWeights } from '../../components/progress/RecentWeights';
+import { TrendCard } from '../../components/progress/TrendCard';
+import { Button } from '../../components/ui/Button';
+import { ListCard } from '../../components/ui/ListCard';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryView } from '../../components/ui/QueryView';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { TabScreen } from '../../components/ui/TabScreen';
+import { IconTile } from '../../components/ui/Tile';
+import { isGoalReached } from '../../domain/weight/goalProgress';
+import { useProfile } from '../../hooks/profile';
+import { useWeightOverview } from '../../hooks/weights';
+import { useStackNavigation } from '../../navigation/stack';
+import type { WeightOverview } from '../../usecases/weight/readWeightOverview';
+
+const WEIGHT_CARDS_HEIGHT = 900;
+
+function WeightCards({ overview }: { overview: WeightOverview }): ReactNode {
+  return (
+    <>
+      <TrendCard overview={overview} />
+      <GoalCard overview={overview} />
+      <BmiCard />
+      <SectionHeader title="Change in your average" />
+      <AverageChangesCard overview={overview} />
+    </>
+  );
+}
 
 export function ProgressScreen(): ReactNode {
-  return <TabScreen title="Progress">{null}</TabScreen>;
+  const navigation = useStackNavigation();
+  const overviewQuery = useWeightOverview();
+  const hasReachedGoal = isGoalReached(useProfile());
+  return (
+    <TabScreen
+      // Remounting scrolls to the top, where the celebration appears.
+      key={String(hasReachedGoal)}
+      title="Progress"
+      actions={
+        <Button
+          size="small"
+          icon="add"
+          label="Add weight"
+          onPress={() => navigation.navigate('AddWeight')}
+        />
+      }
+    >
+      {hasReachedGoal && overviewQuery.data && <GoalReachedCard />}
+      <QueryView query={overviewQuery} skeletonHeight={WEIGHT_CARDS_HEIGHT}>
+        {(overview) => (overview ? <WeightCards overview={overview} /> : <NoWeightsCard />)}
+      </QueryView>
+      <SectionHeader title="Calories" />
+      <WeeklyCaloriesCard />
+      {overviewQuery.data && <RecentWeights entries={overviewQuery.data.newestEntries} />}
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="download-outline" size={40} />}
+          title="Import weight history"
+          subtitle="From another app or a spreadsheet"
+          hasChevron
+          onPress={() => navigation.navigate('WeightImport')}
+        />
+      </ListCard>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { calculateTrendDay, type TrendDay } from '../../../domain/weight/movingAverage';
+import type { ImportSelection } from '../../../domain/weightImport/importPlan';
+import { useWeightFormatter } from '../../../hooks/useWeightFormatter';
+import { useChangeWeights, useWeightSeries, type WeightSeries } from '../../../hooks/weights';
+import { useStackNavigation } from '../../../navigation/stack';
+import { setChartPeriod } from '../../../stores/chartPeriodStore';
+import { showToast } from '../../../stores/toastStore';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { SeriesChart } from '../chart/SeriesChart';
+import { TrendHeadline } from '../TrendHeadline';
+import { IMPORT_TITLE } from './importText';
+
+const CARD_HEIGHT = 352;
+
+interface ImportResultStepProps {
+  selection: ImportSelection;
+  onUndone: () => void;
+}
+
+function ImportedTrendCard({ series }: { series: WeightSeries }): ReactNode {
+  const { formatShortDate } = useWeightFormatter();
+  const [selectedDay, setSelectedDay] = useState<TrendDay | null>(null);
+  const lastDay = calculateTrendDay(series.entries, series.range.endDate);
+  if (lastDay === null) return null;
+  return (
+    <Card style={styles.card}>
+      <TrendHeadline
+        label="7-day average"
+        valueKg={lastDay.averageKg}
+        caption={`On ${formatShortDate(series.range.endDate)}, the last imported day`}
+        selectedDay={selectedDay}
+      />
+      <SeriesChart series={series} onSelectDay={setSelectedDay} />
+    </Card>
+  );
+}
+
+export function ImportResultStep({ selection, onUndone }: ImportResultStepProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { formatReadingCount } = useWeightFormatter();
+  const changeWeights = useChangeWeights();
+  const seriesQuery = useWeightSeries(selection.range);
+
+  function showProgress(): void {
+    setChartPeriod('all');
+    navigation.popTo('Tabs', { screen: 'Progress' });
+  }
+
+  async function undoImport(): Promise<void> {
+    const result = await changeWeights({
+      deletedDates: selection.readings.map((reading) => reading.date),
+      savedReadings: selection.replacedEntries,
+    });
+    if (!result.isSuccess) return;
+    showToast({ message: 'Import undone' });
+    onUndone();
+  }
+
+  return (
+    <Screen title={IMPORT_TITLE} footer={<Button label="See my progress" onPress={showProgress} />}>
+      <EmptyState
+        tone="success"
+        icon="checkmark"
+        title={`${formatReadingCount(selection.readings.length)} imported`}
+      />
+      <QueryView query={seriesQuery} skeletonHeight={CARD_HEIGHT}>
+        {(series) => <ImportedTrendCard series={series} />}
+      </QueryView>
+      <Button
+        variant="plain"
+        size="small"
+        icon="arrow-undo-outline"
+        label="Undo import"
+        onPress={undoImport}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+});

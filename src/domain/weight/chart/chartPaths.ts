@@ -1,0 +1,51 @@
+import { area, curveMonotoneX, line } from 'd3-shape';
+
+/** Marks that are closer than this many points are drawn once, which bounds the path length. */
+const RESOLUTION = 2;
+const COORDINATE_DECIMAL_COUNT = 1;
+
+export type Point = [x: number, y: number];
+
+const lineGenerator = line().curve(curveMonotoneX).digits(COORDINATE_DECIMAL_COUNT);
+
+function getCellIndex(coordinate: number): number {
+  return Math.floor(coordinate / RESOLUTION);
+}
+
+/** Keeps the first point of each grid column, and the last point. */
+function downsampleSegment(points: readonly Point[]): Point[] {
+  return points.filter(([x], index) => {
+    const previousPoint = points[index - 1];
+    if (previousPoint === undefined || index === points.length - 1) return true;
+    return getCellIndex(x) !== getCellIndex(previousPoint[0]);
+  });
+}
+
+function listLineSegments(segments: readonly Point[][]): Point[][] {
+  return segments.filter((segment) => segment.length > 1).map(downsampleSegment);
+}
+
+/** Returns one subpath for each segment that has at least 2 points. */
+export function createLinePath(segments: readonly Point[][]): string {
+  return listLineSegments(segments)
+    .map((segment) => lineGenerator(segment))
+    .join('');
+}
+
+export function createAreaPath(segments: readonly Point[][], baselineY: number): string {
+  const areaGenerator = area().curve(curveMonotoneX).y0(baselineY).digits(COORDINATE_DECIMAL_COUNT);
+  return listLineSegments(segments)
+    .map((segment) => areaGenerator(segment))
+    .join('');
+}
+
+/** Returns one very short subpath for each occupied grid cell. A round line cap draws it as a dot. */
+export function createDotsPath(points: readonly Point[]): string {
+  const pointsByCell = new Map<string, Point>();
+  for (const point of points) {
+    pointsByCell.set(`${getCellIndex(point[0])},${getCellIndex(point[1])}`, point);
+  }
+  return [...pointsByCell.values()]
+    .map((point) => `M${point.map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT))}h0.01`)
+    .join('');
+}

@@ -1,0 +1,53 @@
+import { isExists } from 'date-fns/isExists';
+import type { LocalDate } from '../dates/localDate';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** The date that a text means in each field order, or null where it means none. */
+export type DatesByOrder = Record<DateOrder, LocalDate | null>;
+
+/** Exporters write a missing date as a day of 1899, 1900 or 1970. */
+const MIN_YEAR = 1971;
+const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+
+function createUnambiguousDates(date: LocalDate | null): DatesByOrder {
+  return { dayFirst: date, monthFirst: date, yearFirst: date };
+}
+
+function expandYear(yearText: string): string {
+  if (yearText.length !== 2) return yearText;
+  return `${Number(yearText) >= MIN_YEAR % 100 ? '19' : '20'}${yearText}`;
+}
+
+function createDate(yearText: string, monthText: string, dayText: string): LocalDate | null {
+  const year = expandYear(yearText);
+  const date = `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}`;
+  const isValid =
+    date.length === 'yyyy-MM-dd'.length &&
+    Number(year) >= MIN_YEAR &&
+    isExists(Number(year), Number(monthText) - 1, Number(dayText));
+  return isValid ? date : null;
+}
+
+/** Parses a date with an English month name, given the two numbers in `text`. */
+function parseNamedMonthDate(text: string, first: string, second: string): LocalDate | null {
+  const lowerCaseText = text.toLowerCase();
+  const month = String(MONTH_PREFIXES.findIndex((prefix) => lowerCaseText.includes(prefix)) + 1);
+  return first.length === 4 ? createDate(first, month, second) : createDate(second, month, first);
+}
+
+/** Parses a date without a time: `2027-01-05`, `20270105`, `5 Jan 2027` or `05/01/27`. */
+export function parseCalendarDate(text: string): DatesByOrder {
+  const fields = COMPACT_DATE_PATTERN.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
+  const [first = '', second = '', third = ''] = fields;
+  if (fields.length === 2) return createUnambiguousDates(parseNamedMonthDate(text, first, second));
+  if (fields.length !== 3) return createUnambiguousDates(null);
+  if (first.length === 4) return createUnambiguousDates(createDate(first, second, third));
+  return {
+    dayFirst: createDate(third, second, first),
+    monthFirst: createDate(third, first, second),
+    yearFirst: createDate(first, second, third),
+  };
+}

@@ -1,0 +1,57 @@
+import { reviewWeightDraft } from '../domain/weight/weightDraft';
+import type { WeightEntry, WeightReading } from '../domain/weight/weightEntry';
+import { requestConfirmation } from '../stores/confirmationStore';
+import { showToast } from '../stores/toastStore';
+import type { WeightChangeOutcome } from '../usecases/weight/changeWeights';
+import { useServices } from './useServices';
+import { useWeightFormatter } from './useWeightFormatter';
+import { useChangeWeights } from './weights';
+
+/** Resolves to null when the user declines or the write fails. */
+type SaveWeight = (
+  draft: WeightReading,
+  nearbyEntries: readonly WeightEntry[],
+) => Promise<WeightChangeOutcome | null>;
+
+/** Saves a weight in place of any `editedEntry`, after confirming a large change or a replacement. */
+export function useSaveWeight(editedEntry: WeightEntry | undefined): SaveWeight {
+  const { haptics } = useServices();
+  const { unit, formatWeight, formatShortDate } = useWeightFormatter();
+  const changeWeights = useChangeWeights();
+
+  function confirmLargeChange(draft: WeightReading, reference: WeightReading): Promise<boolean> {
+    const changeText = formatWeight(Math.abs(draft.weightKg - reference.weightKg));
+    const comparison = draft.weightKg > reference.weightKg ? 'more' : 'less';
+    return requestConfirmation({
+      title: `Is ${formatWeight(draft.weightKg)} right?`,
+      message: `That’s ${changeText} ${comparison} than your ${formatWeight(reference.weightKg)} on ${formatShortDate(reference.date)}.`,
+      confirmLabel: 'Yes, save it',
+      cancelLabel: 'Change it',
+    });
+  }
+
+  function confirmReplacement(draft: WeightReading, stored: WeightReading): Promise<boolean> {
+    return requestConfirmation({
+      title: `Replace your weight for ${formatShortDate(draft.date)}?`,
+      message: `You already logged ${formatWeight(stored.weightKg)}. It will become ${formatWeight(draft.weightKg)}.`,
+      confirmLabel: 'Replace',
+    });
+  }
+
+  return async (draft, nearbyEntries) => {
+    const { divergentReading, replacedReading } = reviewWeightDraft(draft, nearbyEntries, unit);
+    if (divergentReading && !(await confirmLargeChange(draft, divergentReading))) return null;
+    if (replacedReading && !(await confirmReplacement(draft, replacedReading))) return null;
+
+    const result = await changeWeights({
+      deletedDates: editedEntry && [editedEntry.date],
+      savedReadings: [{ ...editedEntry, ...draft }],
+    });
+    if (!result.isSuccess) return null;
+    haptics.playEffect('success');
+    showToast({
+      message: `${formatWeight(draft.weightKg)} saved for ${formatShortDate(draft.date)}`,
+    });
+    return result.data;
+  };
+}
