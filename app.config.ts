@@ -59,7 +59,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
       backgroundColor: ICON_BACKGROUND_COLOR,
     },
-    permissions: ['android.permission.health.READ_STEPS'],
+    permissions: [
+      'android.permission.health.READ_STEPS',
+      // expo-task-manager's persisted jobs require it, and its manifest does not declare it.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...BADGE_PERMISSIONS],
   },
   plugins: [

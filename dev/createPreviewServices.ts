@@ -9,7 +9,12 @@ import { browserFileTransfer } from './browserFileTransfer';
 import { createPreviewFoodSource } from './createPreviewFoodSource';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { FakeClock } from './fakes/FakeClock';
-import { consumeScenarioRequest, getActiveScenarioName, getClockOffsetMs } from './previewSession';
+import {
+  consumeScenarioRequest,
+  getActiveScenarioName,
+  getClockOffsetMs,
+  storeClockOffsetMs,
+} from './previewSession';
 import { SCENARIOS } from './scenarios/scenarios';
 
 const DATABASE_FILE_NAME = 'preview.db';
@@ -48,6 +53,8 @@ export async function createPreviewServices(): Promise<FakeServices> {
     scenario.permission,
   );
   if (isNewScenario) await scenario.seedDatabase?.(services);
+  // Fast GPS playback advances the clock, and a reload must not move it back.
+  addEventListener('pagehide', () => storeClockOffsetMs(services.clock.getTime() - Date.now()));
   globalThis.previewServices = services;
   return services;
 }

@@ -14,6 +14,10 @@ export function getClockOffsetMs(): number {
   return Number(localStorage.getItem(CLOCK_OFFSET_KEY));
 }
 
+export function storeClockOffsetMs(offsetMs: number): void {
+  localStorage.setItem(CLOCK_OFFSET_KEY, String(offsetMs));
+}
+
 export function loadScenario(name: ScenarioName): void {
   location.search = new URLSearchParams({ scenario: name }).toString();
 }
@@ -28,7 +32,7 @@ export function consumeScenarioRequest(): boolean {
   const time = parameters.get('time');
   localStorage.clear();
   localStorage.setItem(SCENARIO_KEY, scenarioNameSchema.parse(parameters.get('scenario')));
-  localStorage.setItem(CLOCK_OFFSET_KEY, String(time === null ? 0 : Date.parse(time) - Date.now()));
+  storeClockOffsetMs(time === null ? 0 : Date.parse(time) - Date.now());
   history.replaceState(null, '', location.pathname);
   return true;
 }

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import type { ColorName } from '../../theme/colors';
+import { PROJECTED_OPACITY } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
-
-const PROJECTED_OPACITY = 0.3;
 
 interface ProgressBarProps {
   /** In [0, 1]. */
