@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { createBirthYearFieldSchema } from '../../domain/profile/profileFields';
 import { useToday } from '../../hooks/useToday';
@@ -13,12 +13,14 @@ export function BirthYearQuestion({ answers, onSubmit, ...layoutProps }: Questio
     resolver: zodResolver(z.object({ birthYear: createBirthYearFieldSchema(today) })),
     defaultValues: { birthYear: String(answers.birthYear ?? '') },
   });
+  const { isDirty } = useFormState({ control });
   const submitForm = handleSubmit((changes) => onSubmit(changes));
   return (
     <QuestionLayout
       {...layoutProps}
       question="Which year were you born?"
       hint="Your energy needs change a little with age."
+      isDirty={isDirty}
       onPressSubmit={submitForm}
     >
       <NumberField

@@ -3,7 +3,7 @@ import { FieldError } from '../ui/FieldError';
 import { OptionList, type ListOption } from '../ui/OptionList';
 import { QuestionLayout, type QuestionProps } from './QuestionLayout';
 
-interface ChoiceQuestionProps<Value> extends Pick<QuestionProps, 'headerTitle' | 'submitLabel'> {
+interface ChoiceQuestionProps<Value> extends Omit<QuestionProps, 'answers' | 'onSubmit'> {
   question: string;
   hint: string;
   options: readonly ListOption<Value>[];
@@ -21,7 +21,7 @@ export function ChoiceQuestion<Value extends string>(props: ChoiceQuestionProps<
   }
 
   return (
-    <QuestionLayout {...layoutProps} onPressSubmit={submitValue}>
+    <QuestionLayout {...layoutProps} isDirty={value !== initialValue} onPressSubmit={submitValue}>
       {wasSubmitted && value === undefined && <FieldError message="Choose one to continue" />}
       <OptionList
         accessibilityLabel={props.question}

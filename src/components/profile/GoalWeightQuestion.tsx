@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { convertFromMetric, DISPLAY_UNITS } from '../../domain/units/units';
@@ -33,6 +33,7 @@ export function GoalWeightQuestion({
     resolver: zodResolver(z.object({ goal: goalSchema })),
     defaultValues: { goal: formatUnitField(storedGoalKg, unit) },
   });
+  const { isDirty } = useFormState({ control });
   const submitForm = handleSubmit(({ goal }) => onSubmit({ goalWeightKg: goal }));
   const typedGoalKg = goalSchema.safeParse(useWatch({ control, name: 'goal' })).data;
   const isUnderweight =
@@ -45,6 +46,7 @@ export function GoalWeightQuestion({
       {...layoutProps}
       question="What is your goal weight?"
       hint="To stay where you are, enter what you weigh now."
+      isDirty={isDirty}
       onPressSubmit={submitForm}
     >
       <NumberField

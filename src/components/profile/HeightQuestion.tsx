@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { NumberFormatter } from '../../domain/locale/numberFormatter';
 import { createHeightFormSchema, type HeightFields } from '../../domain/profile/profileFields';
@@ -30,6 +30,7 @@ export function HeightQuestion({ answers, onSubmit, ...layoutProps }: QuestionPr
     resolver: zodResolver(schema),
     defaultValues: formatHeightFields(exactCm, formatter),
   });
+  const { isDirty } = useFormState({ control });
   const submitForm = handleSubmit(({ heightCm }) => onSubmit({ heightCm, unit }));
   const fieldProps = { control, size: 'large', onSubmitEditing: () => submitForm() } as const;
 
@@ -45,6 +46,7 @@ export function HeightQuestion({ answers, onSubmit, ...layoutProps }: QuestionPr
       {...layoutProps}
       question="How tall are you?"
       hint="Your height goes into your calorie target and your BMI."
+      isDirty={isDirty || exactCm !== answers.heightCm}
       onPressSubmit={submitForm}
     >
       <UnitSystemChips value={unit} onChange={changeUnit} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OnboardingAnswers, PartialAnswers } from '../../domain/profile/onboardingAnswers';
 import { Button } from '../ui/Button';
@@ -12,17 +12,22 @@ export interface QuestionProps {
   submitLabel: string;
   answers: PartialAnswers;
   onSubmit: (changes: Partial<OnboardingAnswers>) => unknown;
+  /** Reports whether the question holds an edit that is not submitted. */
+  onDirtyChange?: (isDirty: boolean) => void;
 }
 
-interface QuestionLayoutProps extends Pick<QuestionProps, 'headerTitle' | 'submitLabel'> {
+interface QuestionLayoutProps extends Omit<QuestionProps, 'answers' | 'onSubmit'> {
   question: string;
   hint: string;
+  isDirty?: boolean;
   onPressSubmit: PressHandler;
   children: ReactNode;
 }
 
 export function QuestionLayout(props: QuestionLayoutProps): ReactNode {
   const { headerTitle, submitLabel, question, hint, onPressSubmit, children } = props;
+  const { isDirty = false, onDirtyChange } = props;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
   return (
     <Screen title={headerTitle} footer={<Button label={submitLabel} onPress={onPressSubmit} />}>
       <View style={styles.texts}>

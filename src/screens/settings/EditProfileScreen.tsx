@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityLevelQuestion } from '../../components/profile/ActivityLevelQuestion';
 import { BirthYearQuestion } from '../../components/profile/BirthYearQuestion';
 import { GoalWeightQuestion } from '../../components/profile/GoalWeightQuestion';
 import { HeightQuestion } from '../../components/profile/HeightQuestion';
 import { SexQuestion } from '../../components/profile/SexQuestion';
 import { useProfile, useUpdateProfile } from '../../hooks/profile';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import type { ProfileChanges } from '../../usecases/profile/updateProfile';
@@ -25,15 +26,24 @@ export function EditProfileScreen(props: ScreenProps<ProfileEditorRoute>): React
   const profile = useProfile();
   const { haptics } = useServices();
   const updateProfile = useUpdateProfile();
+  const [isDirty, setIsDirty] = useState(false);
+  const disableGuard = useDiscardGuard(isDirty);
 
   async function saveChanges(changes: ProfileChanges): Promise<void> {
     const result = await updateProfile(changes);
     if (!result.isSuccess) return;
     haptics.playEffect('success');
+    disableGuard();
     navigation.goBack();
   }
 
   return (
-    <Question headerTitle={title} submitLabel="Save" answers={profile} onSubmit={saveChanges} />
+    <Question
+      headerTitle={title}
+      submitLabel="Save"
+      answers={profile}
+      onSubmit={saveChanges}
+      onDirtyChange={setIsDirty}
+    />
   );
 }
