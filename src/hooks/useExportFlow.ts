@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { CachedFile } from '../services/fileTransfer';
 import { showToast } from '../stores/toastStore';
 import { exportBackup, shareBackup } from '../usecases/backup/exportBackup';
+import { refreshResources } from './queryClient';
 import { useCancellableTask } from './useCancellableTask';
 import { useServices } from './useServices';
 
@@ -26,7 +27,7 @@ export function useExportFlow(): ExportFlow {
   async function shareFile(file: CachedFile): Promise<void> {
     try {
       await shareBackup(services, file);
-      await queryClient.invalidateQueries({ queryKey: ['backup'] });
+      await refreshResources(queryClient, ['backup']);
     } catch (error) {
       console.error(`Sharing ${file.name} failed`, error);
       showToast({ message: 'That didn’t share. Please try again.' });

@@ -11,7 +11,7 @@ export function DataGroup(): ReactNode {
     <SettingsGroup title="Your data">
       <SettingsRow
         icon="restaurant-outline"
-        title="My foods"
+        title="Your foods"
         onPress={() => navigation.navigate('OwnFoods')}
       />
       <SettingsRow

@@ -1,4 +1,9 @@
-import type { BackupRecords, CollectionName } from '../../domain/backup/backupFormat';
+import {
+  COLLECTION_NAMES,
+  type BackupRecords,
+  type CollectionName,
+  type RecordBatch,
+} from '../../domain/backup/backupFormat';
 import { decodeTrackPoint, encodeTrackPoint } from '../../domain/backup/trackTuple';
 import { insertActivities, selectSavedActivities } from '../activityRepository';
 import { selectDiaryEntries, upsertDiaryEntries } from '../diaryRepository';
@@ -17,6 +22,8 @@ interface CollectionStore<Item> {
   insertRecords: (transaction: SqlExecutor, records: readonly Item[]) => Promise<void>;
 }
 
+type CollectionStores = { [Name in CollectionName]: CollectionStore<BackupRecords[Name]> };
+
 /** Pages a table whose rows are its records. */
 function readRowPages<Row>(
   executor: SqlExecutor,
@@ -30,58 +37,69 @@ function readRowPages<Row>(
 }
 
 /** How each collection of an export is read from and written to the database. */
-export const COLLECTION_STORES: { [Name in CollectionName]: CollectionStore<BackupRecords[Name]> } =
-  {
-    dailyTargets: {
-      readPages: (executor) => readRowPages(executor, 'dailyTargets', 'effectiveDate'),
-      insertRecords: upsertTargets,
+export const COLLECTION_STORES: CollectionStores = {
+  dailyTargets: {
+    readPages: (executor) => readRowPages(executor, 'dailyTargets', 'effectiveDate'),
+    insertRecords: upsertTargets,
+  },
+  weightEntries: {
+    readPages: (executor) => readRowPages(executor, 'weightEntry', 'date'),
+    insertRecords: upsertWeightEntries,
+  },
+  foods: {
+    readPages: (executor) =>
+      readKeyPages(executor, 'food', 'id', (_, ...keys) =>
+        selectFoods(executor, 'WHERE id BETWEEN ? AND ? ORDER BY id', keys),
+      ),
+    async insertRecords(transaction, foods) {
+      for (const food of foods) await upsertFood(transaction, food);
     },
-    weightEntries: {
-      readPages: (executor) => readRowPages(executor, 'weightEntry', 'date'),
-      insertRecords: upsertWeightEntries,
+  },
+  diaryEntries: {
+    readPages: (executor) => readKeyPages(executor, 'diaryEntry', 'date', selectDiaryEntries),
+    insertRecords: upsertDiaryEntries,
+  },
+  savedMeals: {
+    async *readPages(executor) {
+      yield await selectSavedMeals(executor);
     },
-    foods: {
-      readPages: (executor) =>
-        readKeyPages(executor, 'food', 'id', (_, ...keys) =>
-          selectFoods(executor, 'WHERE id BETWEEN ? AND ? ORDER BY id', keys),
-        ),
-      async insertRecords(transaction, foods) {
-        for (const food of foods) await upsertFood(transaction, food);
-      },
+    insertRecords: insertSavedMeals,
+  },
+  waterLogs: {
+    readPages: (executor) =>
+      readKeyPages(executor, 'waterLog', 'date', async (_, ...dates) =>
+        (await selectWaterLogs(executor, ...dates)).reverse(),
+      ),
+    insertRecords: insertWaterLogs,
+  },
+  dailySteps: {
+    readPages: (executor) => readKeyPages(executor, 'dailySteps', 'date', selectDailySteps),
+    insertRecords: upsertDailySteps,
+  },
+  activities: {
+    async *readPages(executor) {
+      for (const activity of await selectSavedActivities(executor)) {
+        const points = await selectTrackPoints(executor, activity.id);
+        yield [{ ...activity, track: points.map(encodeTrackPoint) }];
+      }
     },
-    diaryEntries: {
-      readPages: (executor) => readKeyPages(executor, 'diaryEntry', 'date', selectDiaryEntries),
-      insertRecords: upsertDiaryEntries,
+    async insertRecords(transaction, activities) {
+      await insertActivities(transaction, activities);
+      for (const { id, track } of activities) {
+        await insertTrackPoints(transaction, id, track.map(decodeTrackPoint));
+      }
     },
-    savedMeals: {
-      async *readPages(executor) {
-        yield await selectSavedMeals(executor);
-      },
-      insertRecords: insertSavedMeals,
-    },
-    waterLogs: {
-      readPages: (executor) =>
-        readKeyPages(executor, 'waterLog', 'date', async (_, ...dates) =>
-          (await selectWaterLogs(executor, ...dates)).reverse(),
-        ),
-      insertRecords: insertWaterLogs,
-    },
-    dailySteps: {
-      readPages: (executor) => readKeyPages(executor, 'dailySteps', 'date', selectDailySteps),
-      insertRecords: upsertDailySteps,
-    },
-    activities: {
-      async *readPages(executor) {
-        for (const activity of await selectSavedActivities(executor)) {
-          const points = await selectTrackPoints(executor, activity.id);
-          yield [{ ...activity, track: points.map(encodeTrackPoint) }];
-        }
-      },
-      async insertRecords(transaction, activities) {
-        await insertActivities(transaction, activities);
-        for (const { id, track } of activities) {
-          await insertTrackPoints(transaction, id, track.map(decodeTrackPoint));
-        }
-      },
-    },
-  };
+  },
+};
+
+function insertCollection<Name extends CollectionName>(
+  transaction: SqlExecutor,
+  name: Name,
+  batch: RecordBatch,
+): Promise<void> {
+  return COLLECTION_STORES[name].insertRecords(transaction, batch[name]);
+}
+
+export async function insertBatch(transaction: SqlExecutor, batch: RecordBatch): Promise<void> {
+  for (const name of COLLECTION_NAMES) await insertCollection(transaction, name, batch);
+}

@@ -12,17 +12,16 @@ import {
   type CollectionName,
 } from './backupFormat';
 
-const UNIQUE_FIELDS: { [Name in CollectionName]: readonly (keyof BackupRecords[Name] & string)[] } =
-  {
-    dailyTargets: ['effectiveDate'],
-    weightEntries: ['id', 'date'],
-    foods: ['id'],
-    diaryEntries: ['id'],
-    savedMeals: ['id'],
-    waterLogs: ['id'],
-    dailySteps: ['date'],
-    activities: ['id'],
-  };
+const UNIQUE_FIELDS: { [Name in CollectionName]: (keyof BackupRecords[Name] & string)[] } = {
+  dailyTargets: ['effectiveDate'],
+  weightEntries: ['id', 'date'],
+  foods: ['id'],
+  diaryEntries: ['id'],
+  savedMeals: ['id'],
+  waterLogs: ['id'],
+  dailySteps: ['date'],
+  activities: ['id'],
+};
 
 function convertZodError(error: z.ZodError, parentPath: PropertyKey[] = []): BackupError {
   const { message = error.message, path = [] } = error.issues[0] ?? {};

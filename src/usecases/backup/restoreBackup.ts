@@ -1,29 +1,16 @@
 import { selectActiveActivity } from '../../database/activityRepository';
-import { COLLECTION_STORES } from '../../database/backup/collectionStores';
+import { insertBatch } from '../../database/backup/collectionStores';
 import { deleteAllRows } from '../../database/backup/eraseDatabase';
 import { upsertLastExportDate } from '../../database/lastExportRepository';
 import { upsertProfile } from '../../database/profileRepository';
 import { upsertReminderSettings } from '../../database/reminderRepository';
 import type { SqlExecutor } from '../../database/sqlConnection';
 import { BackupError } from '../../domain/backup/backupError';
-import {
-  COLLECTION_NAMES,
-  type BackupHeader,
-  type CollectionName,
-  type RecordBatch,
-} from '../../domain/backup/backupFormat';
+import type { BackupHeader } from '../../domain/backup/backupFormat';
 import type { PickedFile } from '../../services/fileTransfer';
 import { syncReminders, type ReminderServices } from '../reminders/syncReminders';
 import type { ProgressListener } from './progressListener';
 import { readBackup } from './readBackup';
-
-function insertCollection<Name extends CollectionName>(
-  transaction: SqlExecutor,
-  name: Name,
-  batch: RecordBatch,
-): Promise<void> {
-  return COLLECTION_STORES[name].insertRecords(transaction, batch[name]);
-}
 
 async function replaceRecords(
   transaction: SqlExecutor,
@@ -35,9 +22,7 @@ async function replaceRecords(
     throw new BackupError('activeRecording', `Activity ${activity.id} has state ${activity.state}`);
   }
   await deleteAllRows(transaction);
-  const header = await readBackup(file, onProgress, async (batch) => {
-    for (const name of COLLECTION_NAMES) await insertCollection(transaction, name, batch);
-  });
+  const header = await readBackup(file, onProgress, (batch) => insertBatch(transaction, batch));
   await upsertProfile(transaction, header.profile);
   if (header.reminderSettings !== null) {
     await upsertReminderSettings(transaction, header.reminderSettings);
