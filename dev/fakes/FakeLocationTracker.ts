@@ -40,6 +40,11 @@ export class FakeLocationTracker implements LocationTracker {
     return this.permission;
   }
 
+  /** Simulates a user who turns location services on. */
+  async openServicesSettings(): Promise<void> {
+    this.permission = 'granted';
+  }
+
   async startUpdates(): Promise<void> {
     if (this.isUpdating) return;
     this.isUpdating = true;

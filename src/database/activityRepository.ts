@@ -1,3 +1,4 @@
+import type { LocalDate } from '../domain/dates/localDate';
 import { activitySchema, type Activity, type SavedActivity } from '../domain/tracking/activity';
 import { insertRows } from './insertRows';
 import type { SqlExecutor } from './sqlConnection';
@@ -23,6 +24,32 @@ export async function selectActiveActivity(executor: SqlExecutor): Promise<Activ
 /** Returns every saved activity, oldest first. */
 export function selectSavedActivities(executor: SqlExecutor): Promise<SavedActivity[]> {
   return executor.selectRows(`${SELECT_ACTIVITIES} WHERE state = 'saved' ORDER BY date, startedAt`);
+}
+
+/** Returns the date of each of the last `activityCount` saved activities up to `endDate`. */
+export async function selectActivityDates(
+  executor: SqlExecutor,
+  endDate: LocalDate,
+  activityCount: number,
+): Promise<LocalDate[]> {
+  const rows = await executor.selectRows<{ date: LocalDate }>(
+    `SELECT date FROM activity WHERE state = 'saved' AND date <= ? ORDER BY date DESC LIMIT ?`,
+    [endDate, activityCount],
+  );
+  return rows.map((row) => row.date);
+}
+
+/** Returns the saved activities from `startDate` to `endDate`, newest first. */
+export function selectActivitiesInRange(
+  executor: SqlExecutor,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<SavedActivity[]> {
+  return executor.selectRows(
+    `${SELECT_ACTIVITIES} WHERE state = 'saved' AND date BETWEEN ? AND ?
+     ORDER BY date DESC, startedAt DESC`,
+    [startDate, endDate],
+  );
 }
 
 export async function selectActivity(executor: SqlExecutor, id: string): Promise<Activity | null> {

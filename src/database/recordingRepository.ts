@@ -2,6 +2,9 @@ import type { Recording } from '../domain/tracking/recording';
 import { insertRows } from './insertRows';
 import type { SqlExecutor } from './sqlConnection';
 
+/** `furthestSkippedFix` is stored as JSON. */
+type RecordingRow = Omit<Recording, 'furthestSkippedFix'> & { furthestSkippedFix: string };
+
 const RECORDING_COLUMNS = [
   'activityId',
   'stateChangedAt',
@@ -10,15 +13,16 @@ const RECORDING_COLUMNS = [
   'lastUsableFixAt',
   'segment',
   'distantFixCount',
+  'furthestSkippedFix',
 ] as const;
 
 export async function selectRecording(executor: SqlExecutor): Promise<Recording | null> {
   // CROSS JOIN makes the one-row table the outer loop, so that `activity` is never scanned.
-  const [recording] = await executor.selectRows<Recording>(
+  const [row] = await executor.selectRows<RecordingRow>(
     `SELECT recording.*, type, state, distanceM
      FROM recording CROSS JOIN activity ON activity.id = recording.activityId`,
   );
-  return recording ?? null;
+  return row ? { ...row, furthestSkippedFix: JSON.parse(row.furthestSkippedFix) } : null;
 }
 
 /** Writes two tables, so it must run in a transaction. The activity must already be stored. */
@@ -26,7 +30,8 @@ export async function upsertRecording(
   transaction: SqlExecutor,
   recording: Recording,
 ): Promise<void> {
-  await insertRows(transaction, 'recording', RECORDING_COLUMNS, [recording], {
+  const row = { ...recording, furthestSkippedFix: JSON.stringify(recording.furthestSkippedFix) };
+  await insertRows(transaction, 'recording', RECORDING_COLUMNS, [row], {
     conflictColumn: 'activityId',
   });
   await transaction.runStatement('UPDATE activity SET state = ?, distanceM = ? WHERE id = ?', [

@@ -60,15 +60,17 @@ export function selectTrackPoints(
   ]);
 }
 
-export async function selectLastTrackPoint(
+/** Returns the last `pointCount` points of one activity, in time order. */
+export async function selectLastTrackPoints(
   executor: SqlExecutor,
   activityId: string,
-): Promise<TrackPoint | null> {
-  const [point] = await executor.selectRows<TrackPoint>(
-    `${SELECT_ACTIVITY_POINTS} ORDER BY t DESC LIMIT 1`,
-    [activityId],
+  pointCount: number,
+): Promise<TrackPoint[]> {
+  const points = await executor.selectRows<TrackPoint>(
+    `${SELECT_ACTIVITY_POINTS} ORDER BY t DESC LIMIT ?`,
+    [activityId, pointCount],
   );
-  return point ?? null;
+  return points.reverse();
 }
 
 /** Returns the time span of each segment that has more than one point. */

@@ -10,6 +10,8 @@ export interface LocationTracker {
   getAccess: () => Promise<LocationAccess>;
   /** Shows the system prompts. Refusing background location does not affect the result. */
   requestAccess: () => Promise<LocationAccess>;
+  /** Opens the closest available page to the system's location services switch. */
+  openServicesSettings: () => Promise<void>;
   /** Call it only in the foreground. While updates are running, it subscribes again. */
   startUpdates: () => Promise<void>;
   /** Does nothing when updates are not running. */

@@ -2,75 +2,123 @@ import { calculateDistanceM } from './coordinate';
 import { calculateMovingMs, type Recording } from './recording';
 import { MAX_ACCURACY_M, type LocationFix, type TrackPoint } from './trackPoint';
 
+/** The number of latest track points that the filter compares a fix with. */
+export const FILTER_POINT_COUNT = 2;
+
 const MAX_SPEED_MPS = { run: 12, walk: 4 } as const;
 const DISTANT_FIX_DISTANCE_M = 100;
 const MAX_DISTANT_FIX_COUNT = 3;
+/** A slower reversal is more likely to be drift during a stop. */
+const MAX_TURNAROUND_DURATION_MS = 20_000;
 
-interface FixResult {
-  changes: Partial<Recording>;
-  isAccepted: boolean;
+interface Track {
+  recording: Recording;
+  /** The latest points, in time order. */
+  points: readonly TrackPoint[];
 }
 
-function exceedsMaxSpeed(recording: Recording, lastPoint: TrackPoint, fix: LocationFix): boolean {
-  const calculateRangeM = (startTime: number): number =>
-    (MAX_SPEED_MPS[recording.type] * (fix.t - startTime)) / 1000;
-  // After a long stop the last point is old, but later fixes have confirmed its position.
-  const rangeFromConfirmationM =
-    calculateRangeM(recording.lastUsableFixAt ?? lastPoint.t) + MAX_ACCURACY_M;
-  const rangeM = Math.min(calculateRangeM(lastPoint.t), rangeFromConfirmationM);
-  return calculateDistanceM(lastPoint, fix) > rangeM;
+function changeRecording(track: Track, changes: Partial<Recording>): Track {
+  return { ...track, recording: { ...track.recording, ...changes } };
 }
 
-function filterFix(
-  recording: Recording,
-  lastPoint: TrackPoint | null,
-  fix: LocationFix,
-): FixResult {
-  const isAccurate = fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M;
-  if (!isAccurate) return { changes: {}, isAccepted: false };
+/** Returns the point at `index` from the end, unless it belongs to an earlier segment. */
+function getSegmentPoint({ recording, points }: Track, index: -1 | -2): TrackPoint | null {
+  const point = points.at(index);
+  return point?.segment === recording.segment ? point : null;
+}
 
-  const usableFixChanges = { lastUsableFixAt: fix.t, distantFixCount: 0 };
-  if (lastPoint?.segment !== recording.segment) {
-    return { changes: usableFixChanges, isAccepted: true };
-  }
+/** Returns how far the user can be at `time` from their position at `startTime`. */
+function calculateRangeM(recording: Recording, startTime: number, time: number): number {
+  const metersPerMs = MAX_SPEED_MPS[recording.type] / 1000;
+  // After a long stop `startTime` is long ago, but skipped fixes have confirmed the position since.
+  const confirmedAt = recording.lastUsableFixAt ?? startTime;
+  return Math.min(
+    metersPerMs * (time - startTime),
+    metersPerMs * (time - confirmedAt) + MAX_ACCURACY_M,
+  );
+}
 
-  const edgeLengthM = calculateDistanceM(lastPoint, fix);
-  // A displacement within the fix's own error is noise, which would add up while standing still.
-  if (edgeLengthM < fix.accuracyM) return { changes: usableFixChanges, isAccepted: false };
-  if (!exceedsMaxSpeed(recording, lastPoint, fix)) {
-    const distanceM = recording.distanceM + edgeLengthM;
-    return { changes: { ...usableFixChanges, distanceM }, isAccepted: true };
-  }
+function acceptFix(track: Track, fix: LocationFix): Track {
+  const { recording, points } = track;
+  const movingMs = calculateMovingMs(recording, fix.t);
+  return {
+    points: [...points, { ...fix, segment: recording.segment, movingMs }],
+    recording: {
+      ...recording,
+      distanceM: recording.distanceM + calculateDistanceM(getSegmentPoint(track, -1) ?? fix, fix),
+      lastUsableFixAt: fix.t,
+      distantFixCount: 0,
+      furthestSkippedFix: null,
+    },
+  };
+}
 
-  const distantFixCount = edgeLengthM > DISTANT_FIX_DISTANCE_M ? recording.distantFixCount + 1 : 0;
-  if (distantFixCount < MAX_DISTANT_FIX_COUNT) {
-    return { changes: { distantFixCount }, isAccepted: false };
-  }
+/** A displacement within the fix's own error is noise, which would add up during a stop. */
+function skipNearbyFix(track: Track, lastPoint: TrackPoint, fix: LocationFix): Track {
+  const { furthestSkippedFix } = track.recording;
+  const earlierPoint = getSegmentPoint(track, -2);
+  const isFurthest =
+    earlierPoint !== null &&
+    calculateDistanceM(earlierPoint, fix) >
+      calculateDistanceM(earlierPoint, furthestSkippedFix ?? lastPoint);
+  return changeRecording(track, {
+    lastUsableFixAt: fix.t,
+    distantFixCount: 0,
+    furthestSkippedFix: isFurthest ? fix : furthestSkippedFix,
+  });
+}
+
+/** Skipping nearby fixes cuts the tip off a turnaround. This restores it once `fix` leads back. */
+function acceptTurnaround(track: Track, fix: LocationFix): Track {
+  const { furthestSkippedFix } = track.recording;
+  const lastPoint = getSegmentPoint(track, -1);
+  const earlierPoint = getSegmentPoint(track, -2);
+  if (furthestSkippedFix === null || lastPoint === null || earlierPoint === null) return track;
+
+  const returnDistanceM = calculateDistanceM(furthestSkippedFix, fix);
+  const hasReversed =
+    fix.t - earlierPoint.t < MAX_TURNAROUND_DURATION_MS &&
+    returnDistanceM >= fix.accuracyM &&
+    returnDistanceM <= calculateRangeM(track.recording, furthestSkippedFix.t, fix.t) &&
+    calculateDistanceM(earlierPoint, fix) < calculateDistanceM(earlierPoint, lastPoint);
+  return hasReversed ? acceptFix(track, furthestSkippedFix) : track;
+}
+
+function rejectJump(track: Track, jumpLengthM: number, fix: LocationFix): Track {
+  const { segment, distantFixCount: previousCount } = track.recording;
+  const distantFixCount = jumpLengthM > DISTANT_FIX_DISTANCE_M ? previousCount + 1 : 0;
+  if (distantFixCount < MAX_DISTANT_FIX_COUNT) return changeRecording(track, { distantFixCount });
   // Either the last point was wrong or the user was in a vehicle, so the jump adds no distance.
-  return { changes: { ...usableFixChanges, segment: recording.segment + 1 }, isAccepted: true };
+  return acceptFix(changeRecording(track, { segment: segment + 1 }), fix);
 }
 
-/** Filters a batch of `fixes`, which may be in any order. A stopped recording ignores them. */
-export function applyFixes(
-  initialRecording: Recording,
-  lastStoredPoint: TrackPoint | null,
+function applyAccurateFix(track: Track, fix: LocationFix): Track {
+  const lastPoint = getSegmentPoint(track, -1);
+  if (lastPoint === null) return acceptFix(track, fix);
+
+  const displacementM = calculateDistanceM(lastPoint, fix);
+  if (displacementM < fix.accuracyM) return skipNearbyFix(track, lastPoint, fix);
+  const isJump = displacementM > calculateRangeM(track.recording, lastPoint.t, fix.t);
+  return isJump ? rejectJump(track, displacementM, fix) : acceptFix(track, fix);
+}
+
+function applyFix(track: Track, fix: LocationFix): Track {
+  const { state, stateChangedAt, lastFixAt } = track.recording;
+  const isOutdated = fix.t < stateChangedAt || fix.t <= (track.points.at(-1)?.t ?? -Infinity);
+  if (state !== 'recording' || isOutdated) return track;
+
+  const updatedTrack = changeRecording(track, { lastFixAt: Math.max(fix.t, lastFixAt ?? 0) });
+  const isAccurate = fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M;
+  return isAccurate ? applyAccurateFix(acceptTurnaround(updatedTrack, fix), fix) : updatedTrack;
+}
+
+/** Filters `fixes`, which may be in any order. `storedPoints` are the track's latest points. */
+export function filterFixes(
+  recording: Recording,
+  storedPoints: readonly TrackPoint[],
   fixes: readonly LocationFix[],
 ): { recording: Recording; acceptedPoints: TrackPoint[] } {
-  let recording = initialRecording;
-  const acceptedPoints: TrackPoint[] = [];
-  if (recording.state !== 'recording') return { recording, acceptedPoints };
-
-  for (const fix of [...fixes].sort((left, right) => left.t - right.t)) {
-    const lastPoint = acceptedPoints.at(-1) ?? lastStoredPoint;
-    const isOutdated = fix.t < recording.stateChangedAt || (lastPoint && fix.t <= lastPoint.t);
-    if (isOutdated) continue;
-
-    const { changes, isAccepted } = filterFix(recording, lastPoint, fix);
-    recording = { ...recording, ...changes, lastFixAt: Math.max(fix.t, recording.lastFixAt ?? 0) };
-    if (isAccepted) {
-      const movingMs = calculateMovingMs(recording, fix.t);
-      acceptedPoints.push({ ...fix, segment: recording.segment, movingMs });
-    }
-  }
-  return { recording, acceptedPoints };
+  const sortedFixes = [...fixes].sort((left, right) => left.t - right.t);
+  const track = sortedFixes.reduce(applyFix, { recording, points: storedPoints });
+  return { recording: track.recording, acceptedPoints: track.points.slice(storedPoints.length) };
 }

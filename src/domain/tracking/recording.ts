@@ -1,4 +1,5 @@
 import type { Activity } from './activity';
+import type { LocationFix } from './trackPoint';
 
 const MAX_PROCESS_GAP_MS = 60_000;
 const STALE_FIX_AGE_MS = 10_000;
@@ -21,6 +22,8 @@ export interface Recording extends Pick<Activity, 'type' | 'distanceM'> {
   segment: number;
   /** The number of consecutive speed rejections far from the last track point. */
   distantFixCount: number;
+  /** Of the fixes too close to the last track point to be stored, the one furthest beyond it. */
+  furthestSkippedFix: LocationFix | null;
 }
 
 export type GpsSignal = 'waiting' | 'weak' | 'good';
@@ -37,6 +40,7 @@ export function createRecording({ id, type, startedAt }: Activity): Recording {
     lastUsableFixAt: null,
     segment: 0,
     distantFixCount: 0,
+    furthestSkippedFix: null,
   };
 }
 
@@ -67,6 +71,7 @@ export function applyResume(recording: Recording, time: number): Recording {
     lastUsableFixAt: null,
     segment: recording.segment + 1,
     distantFixCount: 0,
+    furthestSkippedFix: null,
   };
 }
 

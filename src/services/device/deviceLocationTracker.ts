@@ -13,6 +13,7 @@ import {
   type LocationTaskOptions,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 import type { LocationFix } from '../../domain/tracking/trackPoint';
 import type { LocationAccess, LocationTracker } from '../locationTracker';
 
@@ -73,6 +74,13 @@ async function requestAccess(): Promise<LocationAccess> {
   return access;
 }
 
+function openServicesSettings(): Promise<void> {
+  // iOS allows a link only to the app's own page.
+  return Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
+}
+
 export function createDeviceLocationTracker(): LocationTracker {
   // Stopping an unregistered task throws, so the check and the stop must not interleave.
   const mutex = new Mutex();
@@ -80,6 +88,7 @@ export function createDeviceLocationTracker(): LocationTracker {
     processStartedAt: Date.now(),
     getAccess,
     requestAccess,
+    openServicesSettings,
     startUpdates: () =>
       mutex.runExclusive(() => startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS)),
     stopUpdates: () =>

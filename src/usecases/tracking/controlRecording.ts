@@ -29,11 +29,14 @@ export async function pauseRecording({ database, clock }: TrackingServices): Pro
   await updateRecording(database, (recording) => applyPause(recording, clock.getTime()));
 }
 
-/** Resumes the unsaved activity, or starts one of `type` when there is none. */
+/**
+ * Resumes the unsaved activity, or starts one of `type` when there is none. Resolves to its state,
+ * which is `paused` when the system refuses to start the location updates.
+ */
 export async function startRecording(
   services: TrackingServices,
   type: ActivityType,
-): Promise<void> {
+): Promise<Recording['state']> {
   const { database, clock, generateId, locationTracker } = services;
   await database.runTransaction(async (transaction) => {
     const recording = await selectRecording(transaction);
@@ -48,10 +51,12 @@ export async function startRecording(
 
   try {
     await locationTracker.startUpdates();
+    return 'recording';
   } catch (error) {
+    console.warn('Starting the location updates failed', error);
     // A running timer would hide that nothing is being recorded.
     await pauseRecording(services);
-    throw error;
+    return 'paused';
   }
 }
 

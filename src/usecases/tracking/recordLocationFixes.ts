@@ -1,7 +1,7 @@
 import { selectRecording, upsertRecording } from '../../database/recordingRepository';
 import type { SqlExecutor } from '../../database/sqlConnection';
-import { insertTrackPoints, selectLastTrackPoint } from '../../database/trackPointRepository';
-import { applyFixes } from '../../domain/tracking/fixFilter';
+import { insertTrackPoints, selectLastTrackPoints } from '../../database/trackPointRepository';
+import { FILTER_POINT_COUNT, filterFixes } from '../../domain/tracking/fixFilter';
 import {
   applyProcessStart,
   needsLocationUpdates,
@@ -19,9 +19,9 @@ async function storeFixes(
   if (storedRecording?.state !== 'recording') return storedRecording;
 
   const { activityId } = storedRecording;
-  const { recording, acceptedPoints } = applyFixes(
+  const { recording, acceptedPoints } = filterFixes(
     applyProcessStart(storedRecording, processStartedAt),
-    await selectLastTrackPoint(transaction, activityId),
+    await selectLastTrackPoints(transaction, activityId, FILTER_POINT_COUNT),
     fixes,
   );
   await insertTrackPoints(transaction, activityId, acceptedPoints);

@@ -27,7 +27,8 @@ export const ACTIVITY_TABLES = `
     lastFixAt INTEGER,
     lastUsableFixAt INTEGER,
     segment INTEGER NOT NULL,
-    distantFixCount INTEGER NOT NULL
+    distantFixCount INTEGER NOT NULL,
+    furthestSkippedFix TEXT NOT NULL
   ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE trackPoint (

@@ -1,0 +1,72 @@
+import { openScenario, openTab, tapButton, test } from '../fixtures';
+import { configureTracker, fastForward } from '../trackingControls';
+import { captureScreen, scrollToEnd } from './captureScreen';
+
+test('activity history and recording screens', async ({ page }) => {
+  await openScenario(page, 'three_months');
+  await openTab(page, 'Activity');
+  await captureScreen(page, 'activity-01-history');
+  await page.getByRole('button', { name: /^Morning run, Today/ }).tap();
+  await captureScreen(page, 'activity-02-saved');
+  await tapButton(page, 'Delete run');
+  await captureScreen(page, 'activity-03-delete');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Back');
+
+  await tapButton(page, 'Start run');
+  await fastForward(page, 1245);
+  await page.getByRole('group', { name: /^Distance: 3/ }).waitFor();
+  await captureScreen(page, 'activity-04-live');
+  await tapButton(page, 'Minimise');
+  await captureScreen(page, 'activity-05-recording-bar');
+  await tapButton(page, 'Back to your run');
+  await configureTracker(page, { signal: 'weak' });
+  await page.getByRole('status').getByText('Weak GPS').waitFor();
+  await captureScreen(page, 'activity-06-weak-gps');
+  await tapButton(page, 'Pause');
+  await captureScreen(page, 'activity-07-paused');
+  await page.reload();
+  await page.getByText('Resume or finish your run?').waitFor();
+  await captureScreen(page, 'activity-08-recovered');
+  await tapButton(page, 'Finish');
+  await page.getByText('Splits').waitFor();
+  await captureScreen(page, 'activity-09-summary');
+  await tapButton(page, 'Save');
+  await page.getByRole('tablist').waitFor();
+  await scrollToEnd(page);
+  await captureScreen(page, 'activity-10-older-weeks');
+});
+
+test('activity first use and failure states', async ({ page }) => {
+  await openScenario(page, 'empty_day');
+  await openTab(page, 'Activity');
+  await captureScreen(page, 'activity-11-empty');
+  await tapButton(page, 'Start walk');
+  await captureScreen(page, 'activity-12-location-explanation');
+  await configureTracker(page, { permission: 'denied' });
+  await captureScreen(page, 'activity-13-location-denied');
+  await configureTracker(page, { permission: 'approximate' });
+  await captureScreen(page, 'activity-14-location-approximate');
+  await configureTracker(page, { permission: 'servicesOff' });
+  await captureScreen(page, 'activity-15-location-services-off');
+  await configureTracker(page, { permission: 'granted', signal: 'none' });
+  await tapButton(page, 'Start walk');
+  await page.getByRole('status').getByText('Waiting for GPS').waitFor();
+  await captureScreen(page, 'activity-16-waiting-for-gps');
+  await tapButton(page, 'Finish');
+  await page.getByText('Too short to save').waitFor();
+  await captureScreen(page, 'activity-17-too-short');
+
+  await page.evaluate(() => void (previewServices.mapProvider.status = 'unavailable'));
+  await configureTracker(page, { signal: 'good' });
+  await tapButton(page, 'Resume');
+  await fastForward(page, 1500);
+  await page.getByRole('group', { name: /^Distance: 2/ }).waitFor();
+  await captureScreen(page, 'activity-18-map-unavailable');
+  await fastForward(page, 36_000);
+  await page.getByRole('group', { name: /^Distance: 5\d/ }).waitFor();
+  await captureScreen(page, 'activity-19-ten-hours');
+  await tapButton(page, 'Finish');
+  await page.getByText('Splits').waitFor();
+  await captureScreen(page, 'activity-20-ten-hours-summary');
+});

@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocationAccess } from '../../services/locationTracker';
+import { TONES, type Tone } from '../../theme/colors';
+import type { IconName } from '../ui/Icon';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { IconTile } from '../ui/Tile';
+
+interface Guide {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+const GUIDES: Record<LocationAccess, Guide & { tone: Tone }> = {
+  undetermined: {
+    icon: 'navigate',
+    tone: 'success',
+    title: 'Map your route',
+    message: 'Oatmile needs your precise location to measure your distance and pace.',
+  },
+  denied: {
+    icon: 'location-outline',
+    tone: 'warning',
+    title: 'Location access is off',
+    message:
+      'Oatmile can’t measure a route without it. In settings, allow location while using the app.',
+  },
+  approximate: {
+    icon: 'locate-outline',
+    tone: 'warning',
+    title: 'Precise location is off',
+    message:
+      'An approximate location is too rough to measure a route. In settings, turn on precise location for Oatmile.',
+  },
+  servicesOff: {
+    icon: 'compass-outline',
+    tone: 'warning',
+    title: 'Location services are off',
+    message:
+      'Location is off for your whole phone. Turn it on in your phone’s location or privacy settings, then come back.',
+  },
+  granted: {
+    icon: 'checkmark',
+    tone: 'success',
+    title: 'You’re all set',
+    message: 'Location is on. Start whenever you’re ready.',
+  },
+};
+
+const PRIVACY_FACTS: readonly Guide[] = [
+  {
+    icon: 'stopwatch-outline',
+    title: 'Only during a run or walk',
+    message: 'Location stops as soon as you finish.',
+  },
+  {
+    icon: 'lock-closed-outline',
+    title: 'Works from your pocket',
+    message: 'Recording carries on with the screen locked.',
+  },
+  {
+    icon: 'shield-checkmark-outline',
+    title: 'Stays on your phone',
+    message: 'Your routes are never uploaded.',
+  },
+];
+
+export function LocationAccessGuide({ access }: { access: LocationAccess }): ReactNode {
+  const { icon, tone, title, message } = GUIDES[access];
+  return (
+    <>
+      <View style={styles.introduction}>
+        <IconTile icon={icon} size={88} {...TONES[tone]} />
+        <Text role="heading" variant="title" align="center" style={styles.title}>
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {message}
+        </Text>
+      </View>
+      <ListCard>
+        {PRIVACY_FACTS.map((fact) => (
+          <ListRow
+            key={fact.title}
+            leading={<IconTile icon={fact.icon} size={40} />}
+            title={fact.title}
+            subtitle={fact.message}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: 12,
+  },
+  title: { marginTop: 12 },
+});
