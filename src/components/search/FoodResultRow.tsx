@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { FoodResult } from '../../domain/search/foodResult';
+import { formatResultAmount, formatShortDescription } from '../../domain/search/resultText';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ResultRow, type ResultRowProps } from './ResultRow';
+
+interface FoodResultRowProps extends Pick<
+  ResultRowProps,
+  'addedCount' | 'onPress' | 'accessory' | 'testID'
+> {
+  result: FoodResult;
+}
+
+export function FoodResultRow({ result, ...rowProps }: FoodResultRowProps): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <ResultRow
+      emoji={result.food.emoji}
+      name={result.food.name}
+      description={formatShortDescription(result.food)}
+      detail={formatResultAmount(result, formatter)}
+      detailColor={result.serving === null ? 'warning' : 'onSurfaceVariant'}
+      {...rowProps}
+    />
+  );
+}

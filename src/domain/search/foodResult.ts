@@ -1,0 +1,72 @@
+import type { Food } from '../food/food';
+import { getDefaultServing, type Serving } from '../food/serving';
+import type { FoodMatch } from './foodMatch';
+import type { FoodPhrase } from './foodPhrase';
+import { restoreServing, type LoggedServing } from './loggedServing';
+import { resolveServing } from './resolveServing';
+import { createSearchTerms, startsWithTerms } from './searchTerm';
+
+/** A food with the amount that one tap logs. */
+export interface FoodResult {
+  food: Food;
+  /** Null when the typed amount does not apply to the food, so the user has to choose one. */
+  serving: Serving | null;
+}
+
+export interface FoodSection {
+  kind: 'personal' | 'catalog' | 'similar' | 'usual' | 'recent' | 'popular';
+  results: FoodResult[];
+}
+
+export type MatchResult = FoodMatch & FoodResult;
+
+/** Offers `food` at its last amount, or at its default portion. */
+export function createSuggestion(food: Food, lastServing: LoggedServing | undefined): FoodResult {
+  return { food, serving: restoreServing(food, lastServing) ?? getDefaultServing(food) };
+}
+
+/**
+ * Gives each of `matches` the amount of `phrase`. Words that begin the name of a food are not an
+ * amount of it: "quarter pou" is a whole Quarter Pounder.
+ */
+export function applyPhrase(
+  matches: readonly FoodMatch[],
+  phrase: FoodPhrase,
+  lastServings: ReadonlyMap<string, LoggedServing>,
+): MatchResult[] {
+  const alternatives = phrase.alternatives.map(({ amount, foodText }) => ({
+    amount,
+    terms: createSearchTerms(foodText),
+  }));
+  return matches.map((match) => {
+    const { food, names } = match;
+    const { amount } =
+      alternatives.find(({ terms }) =>
+        names.some(({ tokens }) => startsWithTerms(tokens, terms)),
+      ) ?? phrase;
+    const lastServing = lastServings.get(food.id);
+    return amount === null
+      ? { ...match, ...createSuggestion(food, lastServing) }
+      : { ...match, serving: resolveServing(match, amount, restoreServing(food, lastServing)) };
+  });
+}
+
+/** Returns the food that the text most likely means: "butter" is not a recent "Peanut butter". */
+export function findBestResult(results: readonly MatchResult[]): MatchResult | undefined {
+  const exactResults = results.filter((result) => result.isExact);
+  return exactResults.find((result) => result.serving !== null) ?? exactResults[0] ?? results[0];
+}
+
+/** Keeps only the first result for each food, and only the sections that still have one. */
+export function omitRepeatedFoods(sections: readonly FoodSection[]): FoodSection[] {
+  const allResults = sections.flatMap((section) => section.results);
+  const isFirstOfFood = (result: FoodResult): boolean =>
+    allResults.find(({ food }) => food.id === result.food.id) === result;
+  return omitEmptySections(
+    sections.map(({ kind, results }) => ({ kind, results: results.filter(isFirstOfFood) })),
+  );
+}
+
+export function omitEmptySections(sections: readonly FoodSection[]): FoodSection[] {
+  return sections.filter((section) => section.results.length > 0);
+}

@@ -1,0 +1,88 @@
+import { normalizeServing, UNIT_PORTIONS, type Serving } from '../food/serving';
+import type { Amount, PortionAmount, UnitAmount } from './amount';
+import { findCountedOption, isPieceOption } from './countedPortion';
+import type { FoodMatch } from './foodMatch';
+import { ML_BY_KITCHEN_MEASURE } from './measures';
+import { createServing, listPortionOptions, type PortionOption } from './portionOption';
+
+/** They describe the ordinary portion, so a label need not contain them. */
+const OPTIONAL_WORDS = ['medium', 'level'];
+/** They change the size of a measure, so "pint" does not match "half pint". */
+const SCALING_WORDS = ['half', 'double', 'extra'];
+
+function hasWords({ words, portion }: PortionOption, typedWords: readonly string[]): boolean {
+  return (
+    typedWords.every((word) => words.includes(word) || (word === 'my' && portion.isCustom)) &&
+    SCALING_WORDS.every((word) => typedWords.includes(word) || !words.includes(word))
+  );
+}
+
+/** Finds the portion with `typedWords`, preferring one whose label has no other word. */
+function findNamedOption(
+  options: readonly PortionOption[],
+  typedWords: readonly string[],
+): PortionOption | undefined {
+  const matchingOptions = options.filter((option) => hasWords(option, typedWords));
+  const exactOption = matchingOptions.find(({ words }) =>
+    words.every((word) => word === 'my' || typedWords.includes(word)),
+  );
+  return exactOption ?? matchingOptions[0];
+}
+
+/** Converts between cups and spoons, which have fixed volumes: a teaspoon is ⅓ tablespoon. */
+function convertKitchenMeasure(
+  options: readonly PortionOption[],
+  { food }: FoodMatch,
+  { words, quantity }: PortionAmount,
+): Serving | null {
+  const measureMl = ML_BY_KITCHEN_MEASURE.get(words.join(' '));
+  if (measureMl === undefined) return null;
+  const volumeMl = quantity * measureMl;
+  if (food.baseUnit === 'ml') return { portion: UNIT_PORTIONS.metric.ml, quantity: volumeMl };
+  for (const option of options) {
+    const optionMl = ML_BY_KITCHEN_MEASURE.get(option.words.join(' '));
+    if (optionMl === undefined) continue;
+    const gramsPerMl = option.portion.amount / option.itemsPerPortion / optionMl;
+    return { portion: UNIT_PORTIONS.metric.g, quantity: volumeMl * gramsPerMl };
+  }
+  return null;
+}
+
+function resolvePortionAmount(
+  options: readonly PortionOption[],
+  match: FoodMatch,
+  amount: PortionAmount,
+): Serving | null {
+  const { words, quantity } = amount;
+  const option =
+    words.length === 0
+      ? findCountedOption(options, match, quantity)
+      : findNamedOption(options, words);
+  if (option !== undefined) return createServing(option, quantity);
+
+  const requiredWords = words.filter((word) => !OPTIONAL_WORDS.includes(word));
+  if (requiredWords.length < words.length) {
+    return resolvePortionAmount(options, match, { ...amount, words: requiredWords });
+  }
+  const pieceOption = words.join(' ') === 'piece' ? options.find(isPieceOption) : undefined;
+  if (pieceOption !== undefined) return createServing(pieceOption, quantity);
+  return convertKitchenMeasure(options, match, amount);
+}
+
+function resolveUnitAmount({ food }: FoodMatch, { unit, quantity }: UnitAmount): Serving | null {
+  const portion = unit.portions[food.baseUnit];
+  return portion === undefined ? null : { portion, quantity: quantity * unit.factor };
+}
+
+/** Applies `amount` to a food. Null when the food lacks that portion or it is out of range. */
+export function resolveServing(
+  match: FoodMatch,
+  amount: Amount,
+  lastServing: Serving | null,
+): Serving | null {
+  const serving =
+    amount.kind === 'unit'
+      ? resolveUnitAmount(match, amount)
+      : resolvePortionAmount(listPortionOptions(match.food, lastServing), match, amount);
+  return serving && normalizeServing(serving, match.food.baseUnit);
+}

@@ -1,0 +1,42 @@
+import { isStopWord, splitWords, stemWord } from './tokens';
+
+const MAX_TERM_COUNT = 12;
+
+/** One word of a query. It matches a token that starts with `prefix` or is one of `tokens`. */
+export interface SearchTerm {
+  prefix: string;
+  /** The stem of the word, or its spelling corrections. */
+  tokens: readonly string[];
+}
+
+/** Omits stop words, unless `text` has nothing else: `on` is also the start of `onion`. */
+export function createSearchTerms(text: string): SearchTerm[] {
+  const words = splitWords(text);
+  const keywords = words.filter((word) => !isStopWord(word));
+  return (keywords.length > 0 ? keywords : words)
+    .slice(0, MAX_TERM_COUNT)
+    .map((word) => ({ prefix: word, tokens: [stemWord(word)] }));
+}
+
+export function matchesTerm(token: string, term: SearchTerm): boolean {
+  return token.startsWith(term.prefix) || term.tokens.includes(token);
+}
+
+export function containsTerms(tokens: readonly string[], terms: readonly SearchTerm[]): boolean {
+  return terms.every((term) => tokens.some((token) => matchesTerm(token, term)));
+}
+
+/** Whether `tokens` begin with `terms`, of which only the last can be incomplete. */
+export function startsWithTerms(tokens: readonly string[], terms: readonly SearchTerm[]): boolean {
+  return terms.every((term, index) => {
+    const token = tokens[index] ?? '';
+    return index === terms.length - 1 ? matchesTerm(token, term) : term.tokens.includes(token);
+  });
+}
+
+export function equalsTerms(tokens: readonly string[], terms: readonly SearchTerm[]): boolean {
+  return (
+    tokens.length === terms.length &&
+    tokens.every((token, index) => terms[index]?.tokens.includes(token))
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+/** Calls `onRefocus` whenever the user returns to this screen from another one. */
+export function useRefocusEffect(onRefocus: () => unknown): void {
+  const navigation = useNavigation();
+  const handleRefocus = useEffectEvent(onRefocus);
+  useEffect(() => {
+    let hasBlurred = false;
+    const removeBlurListener = navigation.addListener('blur', () => {
+      hasBlurred = true;
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      if (hasBlurred) handleRefocus();
+    });
+    return () => {
+      removeBlurListener();
+      removeFocusListener();
+    };
+  }, [navigation]);
+}

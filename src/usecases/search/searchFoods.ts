@@ -1,0 +1,26 @@
+import { parseFoodPhrase, type FoodPhrase } from '../../domain/search/foodPhrase';
+import { parseFoodQuery, type FoodQuery } from '../../domain/search/foodQuery';
+import { createSearchOutcome, type SearchOutcome } from '../../domain/search/searchOutcome';
+import type { FoodSource } from '../../services/foodSource';
+import { readFoodSource, type SearchServices, type SourceStatus } from './readFoodSource';
+import { searchPhrase } from './searchPhrase';
+
+/** Keeps the query in one piece when it is the name of a food, such as "Tea with 2 sugars". */
+async function listPhrases(foodSource: FoodSource, query: FoodQuery): Promise<FoodPhrase[]> {
+  const isOneFood = query.phrases.length > 1 && (await foodSource.hasFoodName(query.text));
+  return isOneFood ? [parseFoodPhrase(query.text)] : query.phrases;
+}
+
+export function searchFoods(
+  services: SearchServices,
+  text: string,
+): Promise<SearchOutcome & SourceStatus> {
+  const query = parseFoodQuery(text);
+  return readFoodSource(services, async (availableServices) => {
+    const phrases = await listPhrases(availableServices.foodSource, query);
+    const items = await Promise.all(
+      phrases.map((phrase) => searchPhrase(availableServices, phrase)),
+    );
+    return createSearchOutcome(items, query.quickAdd);
+  });
+}
