@@ -26,6 +26,7 @@ module.exports = {
   testEnvironment: '<rootDir>/test/environment.js',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGE_PATTERNS.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

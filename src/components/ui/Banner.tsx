@@ -12,7 +12,7 @@ interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;
-  /** Makes the whole banner a button, named by `title`. */
+  /** Makes the whole banner a button. */
   onPress?: PressHandler;
 }
 
@@ -45,7 +45,7 @@ export function Banner({
     );
   }
   return (
-    <PressableScale aria-label={title} accessibilityHint={message} onPress={onPress} style={style}>
+    <PressableScale onPress={onPress} style={style}>
       {content}
       <Icon name="chevron-forward" size={16} color={foreground} />
     </PressableScale>
