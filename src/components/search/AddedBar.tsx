@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { sumNutrients } from '../../domain/nutrition/nutrients';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStackNavigation } from '../../navigation/stack';
-import { BUTTON_HEIGHT, RADII } from '../../theme/metrics';
+import { RADII } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../ui/Button';
-import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 import type { SearchLog } from './useSearchLog';
 
@@ -22,35 +21,24 @@ export function AddedBar({ log }: { log: SearchLog }): ReactNode {
   return (
     <View style={styles.bar}>
       <Button label="Undo" variant="tonal" onPress={log.undoLastAddition} />
-      <PressableScale
-        aria-label="Done"
-        accessibilityHint={summary}
-        onPress={() => navigation.popToTop()}
-        style={styles.done}
-      >
+      <View style={styles.total}>
         <Text variant="bodyStrong" color="onPrimary" style={styles.summary}>
           {summary}
         </Text>
-        <Text variant="button" color="onPrimary">
-          Done
-        </Text>
-      </PressableScale>
+        <Button label="Done" onPress={() => navigation.popToTop()} style={styles.done} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', gap: 8 },
-  done: {
+  total: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: BUTTON_HEIGHT,
-    paddingHorizontal: 16,
-    paddingVertical: 6,
     borderRadius: RADII.button,
     backgroundColor: colors.primary,
   },
-  summary: { flex: 1 },
+  summary: { flex: 1, alignSelf: 'center', paddingLeft: 16, paddingVertical: 6 },
+  done: { paddingHorizontal: 18 },
 }));

@@ -20,7 +20,7 @@ function getSectionTitle(kind: FoodSection['kind'], meal: Meal): string {
     catalog: 'All foods',
     similar: 'Similar foods',
     usual: meal === 'snack' ? 'Your usual snacks' : `Your usual ${meal}`,
-    recent: 'Logged lately',
+    recent: 'Recent foods',
     popular: meal === 'snack' ? 'Popular snacks' : `Popular for ${meal}`,
   };
   return titles[kind];
@@ -38,14 +38,14 @@ function createListItems({ kind, results }: FoodSection, meal: Meal): ListItem[]
 
 interface FoodResultListProps {
   sections: readonly FoodSection[] | undefined;
-  bestFoodId?: string;
+  topFoodId?: string;
   log: SearchLog;
   header?: ReactElement;
   footer?: ReactElement;
 }
 
 export function FoodResultList(props: FoodResultListProps): ReactNode {
-  const { sections, bestFoodId, log, header, footer } = props;
+  const { sections, topFoodId, log, header, footer } = props;
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [sections]);
@@ -74,7 +74,7 @@ export function FoodResultList(props: FoodResultListProps): ReactNode {
           <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
             <LoggableFoodRow
               result={item.result}
-              isBestMatch={item.result.food.id === bestFoodId}
+              isTopMatch={item.result.food.id === topFoodId}
               log={log}
             />
           </ListCardItem>

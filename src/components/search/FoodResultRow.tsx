@@ -19,7 +19,7 @@ export function FoodResultRow({ result, ...rowProps }: FoodResultRowProps): Reac
       name={result.food.name}
       description={formatShortDescription(result.food)}
       detail={formatResultAmount(result, formatter)}
-      detailColor={result.serving === null ? 'warning' : 'onSurfaceVariant'}
+      isIncomplete={result.serving === null}
       {...rowProps}
     />
   );

@@ -7,15 +7,15 @@ import type { SearchLog } from './useSearchLog';
 
 interface LoggableFoodRowProps {
   result: FoodResult;
-  isBestMatch: boolean;
+  isTopMatch: boolean;
   log: SearchLog;
 }
 
 /** The plus logs the amount shown. The row, and a food without an amount, open Portion Picker. */
-export function LoggableFoodRow({ result, isBestMatch, log }: LoggableFoodRowProps): ReactNode {
+export function LoggableFoodRow({ result, isTopMatch, log }: LoggableFoodRowProps): ReactNode {
   const navigation = useStackNavigation();
   const { food, serving } = result;
-  const variant = isBestMatch ? 'primary' : 'tonal';
+  const variant = isTopMatch ? 'primary' : 'tonal';
 
   function openPicker(): void {
     navigation.navigate('PortionPicker', { slot: log.slot, food, serving: serving ?? undefined });

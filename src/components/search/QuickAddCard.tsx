@@ -24,7 +24,7 @@ export function QuickAddCard({ offer, log }: { offer: QuickAddOffer; log: Search
         emoji={snapshot.emoji}
         name={snapshot.foodName}
         detail={isValid ? `${kcalText} · Calories only` : `Enter between ${rangeText} kcal`}
-        detailColor={isValid ? 'onSurfaceVariant' : 'warning'}
+        isIncomplete={!isValid}
         onPress={() =>
           navigation.navigate('QuickAdd', {
             slot: log.slot,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ColorName } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Icon } from '../ui/Icon';
@@ -16,7 +15,8 @@ export interface ResultRowProps {
   name: string;
   description?: string;
   detail: string;
-  detailColor?: ColorName;
+  /** Shows `detail` as something that the user has to resolve. */
+  isIncomplete?: boolean;
   /** How many times the row was logged on this screen. */
   addedCount?: number;
   onPress: PressHandler;
@@ -26,7 +26,7 @@ export interface ResultRowProps {
 
 /** A food in a search list. The description follows the name on its line when it fits. */
 export function ResultRow(props: ResultRowProps): ReactNode {
-  const { name, description, detail, detailColor = 'onSurfaceVariant', addedCount = 0 } = props;
+  const { name, description, detail, isIncomplete, addedCount = 0 } = props;
   const styles = useStyles();
   const labelParts = [name, description, detail, addedCount > 0 && `${addedCount} added`];
   return (
@@ -64,7 +64,7 @@ export function ResultRow(props: ResultRowProps): ReactNode {
               </Text>
             ) : null}
           </View>
-          <Text variant="footnote" color={detailColor}>
+          <Text variant="footnote" color={isIncomplete ? 'warning' : 'onSurface'}>
             {detail.replace(FIGURE_UNIT_PATTERN, (unit) => unit.replaceAll(' ', '\u00a0'))}
           </Text>
         </View>

@@ -37,7 +37,7 @@ export function ReviewCard({ review }: { review: FoodReview }): ReactNode {
         emoji="🔍"
         name={`“${row.phrase.text}”`}
         detail={hasResults ? 'Choose a similar food' : 'No match. Tap to create it'}
-        detailColor="warning"
+        isIncomplete
         onPress={hasResults ? openChoices : () => review.openRow(row)}
         accessory={choiceButton}
       />

@@ -35,7 +35,6 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"

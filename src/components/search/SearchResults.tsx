@@ -25,7 +25,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, review, log }: SearchResultsProps): ReactNode {
   const navigation = useStackNavigation();
-  const { sections, bestFoodId, newFoodName } = query.data ?? {};
+  const { sections, topFoodId, newFoodName } = query.data ?? {};
   const isFirstUse = sections?.[0]?.kind === 'popular';
 
   function openFoodForm(): void {
@@ -66,7 +66,7 @@ export function SearchResults({ query, review, log }: SearchResultsProps): React
   return (
     <FoodResultList
       sections={sections}
-      bestFoodId={bestFoodId}
+      topFoodId={topFoodId}
       log={log}
       header={header}
       footer={hasCatalogResults ? credit : undefined}

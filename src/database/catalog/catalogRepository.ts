@@ -3,7 +3,7 @@ import type { SearchTerm } from '../../domain/search/searchTerm';
 import { formatPlaceholders } from '../insertRows';
 import type { SqlExecutor, SqlValue } from '../sqlConnection';
 
-const MAX_NAME_MATCH_COUNT = 40;
+export const MAX_NAME_MATCH_COUNT = 40;
 const MAX_DESCRIPTION_MATCH_COUNT = 15;
 /** Sorts after every character of a token, so `prefix + LAST_CHARACTER` ends a prefix range. */
 const LAST_CHARACTER = '\ue000';

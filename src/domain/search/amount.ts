@@ -1,12 +1,6 @@
-import {
-  findUnit,
-  isPortionNoun,
-  isSizeWord,
-  tokenizePortion,
-  UNIT_SOURCE,
-  type MeasureUnit,
-} from './measures';
-import { parseLargeQuantity, parseQuantity, QUANTITY_SOURCE } from './quantity';
+import { findUnit, UNIT_SOURCE, type MeasureUnit } from './measures';
+import { splitPortionWords, tokenizePortion } from './portionWords';
+import { COUNT_SOURCE, parseLargeQuantity, parseQuantity, QUANTITY_SOURCE } from './quantity';
 
 export interface UnitAmount {
   kind: 'unit';
@@ -38,27 +32,16 @@ const UNIT_AMOUNT_PATTERN = new RegExp(
 );
 /** Captures the quantity and the remaining text. */
 const COUNT_PATTERN = new RegExp(`^(?:x ?)?(${QUANTITY_SOURCE})(?: ?x)?${LINK_SOURCE}(.*)`, 'i');
-const ATTACHED_WORD_PATTERN = /^([\d.,/ ]*\d)([a-z]+)/i;
+/** Captures a count and a text whose first word can be an amount or a name: "a quarter pounder". */
+const AMBIGUOUS_COUNT_PATTERN = new RegExp(`^(${COUNT_SOURCE}) ((?:quarter|half|pound) .+)`, 'i');
+/** Matches the number in "2eggs", but not in "7up". */
+const ATTACHED_NUMBER_PATTERN = /^[\d.,/ ]*\d(?=[a-z]{3})/i;
+const PREPARATION_PATTERN = /^(?:chopped|sliced|diced|cubed|grated|shredded) /i;
+/** Captures `eggs` in "eggs on toast". */
+const COUNTED_INGREDIENT_PATTERN = /(\S+s)(?:,| and| with| on) /i;
 
-/** Returns how many of the first `words` name a portion: sizes, then one noun. */
-function countPortionWords(words: readonly string[]): number {
-  const linkIndex = words.findIndex((word) => word.toLowerCase() === 'of');
-  const isOwnPortion = words[0]?.toLowerCase() === 'my';
-  if (linkIndex > 0 && (isOwnPortion || isPortionNoun(words[linkIndex - 1] ?? ''))) {
-    return linkIndex + 1;
-  }
-  const nounIndex = words.findIndex((word) => !isSizeWord(word));
-  if (nounIndex < 0) return words.length;
-  return isPortionNoun(words[nounIndex] ?? '') ? nounIndex + 1 : nounIndex;
-}
-
-function splitPortionWords(text: string): { words: string[]; foodText: string } {
-  const words = text.split(' ');
-  const portionWordCount = countPortionWords(words);
-  return {
-    words: tokenizePortion(words.slice(0, portionWordCount).join(' ')),
-    foodText: words.slice(portionWordCount).join(' '),
-  };
+function createPortionAmount(quantity: number, words: readonly string[] = []): PortionAmount {
+  return { kind: 'portion', quantity, words };
 }
 
 function parseUnitAmount(text: string): Interpretation[] {
@@ -77,7 +60,24 @@ function parseUnitAmount(text: string): Interpretation[] {
 
 function parsePortionAmount(text: string, quantity: number): Interpretation[] {
   const { words, foodText } = splitPortionWords(text);
-  return words.length > 0 ? [{ amount: { kind: 'portion', quantity, words }, foodText }] : [];
+  if (words.length === 0) return [];
+  const amount = createPortionAmount(quantity, words);
+  const foodTexts = new Set([foodText, foodText.replace(PREPARATION_PATTERN, '')]);
+  return [...foodTexts].map((remainingText) => ({ amount, foodText: remainingText }));
+}
+
+/** `pattern` captures the quantity and the remaining text. */
+function parseCount(text: string, pattern: RegExp): Interpretation[] {
+  const [, quantityText, foodText = ''] = pattern.exec(text) ?? [];
+  if (quantityText === undefined) return [];
+  const quantity = parseQuantity(quantityText);
+  // "2 eggs on toast" counts eggs, and must not become 2 plates.
+  const [, countedWord = ''] = COUNTED_INGREDIENT_PATTERN.exec(foodText) ?? [];
+  const words = quantity > 1 ? tokenizePortion(countedWord) : [];
+  return [
+    { amount: createPortionAmount(quantity, words), foodText },
+    ...parsePortionAmount(foodText, quantity),
+  ];
 }
 
 /**
@@ -86,17 +86,11 @@ function parsePortionAmount(text: string, quantity: number): Interpretation[] {
  */
 export function parseLeadingQuantity(text: string): Interpretation[] {
   const unitInterpretations = parseUnitAmount(text);
-  if (unitInterpretations.length > 0) return unitInterpretations;
-
-  const spacedText = text.replace(ATTACHED_WORD_PATTERN, (match, digits: string, word: string) =>
-    isPortionNoun(word) ? `${digits} ${word}` : match,
-  );
-  const [, quantityText, foodText = ''] = COUNT_PATTERN.exec(spacedText) ?? [];
-  if (quantityText === undefined) return [];
-  const quantity = parseQuantity(quantityText);
   return [
-    { amount: { kind: 'portion', quantity, words: [] }, foodText },
-    ...parsePortionAmount(foodText, quantity),
+    ...parseCount(text, AMBIGUOUS_COUNT_PATTERN),
+    ...(unitInterpretations.length > 0
+      ? unitInterpretations
+      : parseCount(text.replace(ATTACHED_NUMBER_PATTERN, '$& '), COUNT_PATTERN)),
   ];
 }
 

@@ -1,6 +1,6 @@
 import pluralize from 'pluralize';
 import type { FoodMatch } from './foodMatch';
-import { isPortionNoun, isSizeWord } from './measures';
+import { isPortionNoun, isSizeWord } from './portionWords';
 import type { PortionOption } from './portionOption';
 
 /** Measures of loose food. "10 cashews" never means 10 of one of them. */

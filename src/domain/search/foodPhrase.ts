@@ -1,4 +1,12 @@
-import { parseLeadingAmount, type Amount, type Interpretation } from './amount';
+import { FOOD_NAME_MAX_LENGTH } from '../food/food';
+import {
+  parseLeadingAmount,
+  parseLeadingQuantity,
+  type Amount,
+  type Interpretation,
+} from './amount';
+
+const MAX_AMOUNT_WORD_COUNT = 4;
 
 /** The text for one food, with or without an amount. */
 export interface FoodPhrase extends Interpretation {
@@ -13,10 +21,13 @@ export interface FoodPhrase extends Interpretation {
 /** Finds the longest amount that ends `text`: "chicken 150g", "eggs x2", "pizza slice". */
 function parseTrailingAmount(text: string): Interpretation | null {
   const words = text.replace(/[()]/g, '').split(' ');
-  for (let index = 1; index < words.length; index++) {
+  for (
+    let index = Math.max(1, words.length - MAX_AMOUNT_WORD_COUNT);
+    index < words.length;
+    index++
+  ) {
     const interpretation = parseLeadingAmount(words.slice(index).join(' ')).at(-1);
-    // A final "a" is the start of the next word, as in "green a".
-    if (interpretation?.foodText === '' && !/^an?$/i.test(words.at(-1) ?? '')) {
+    if (interpretation?.foodText === '') {
       const foodText = words.slice(0, index).join(' ');
       return { amount: interpretation.amount, foodText: foodText.replace(/[ ,:-]+$/, '') };
     }
@@ -52,9 +63,9 @@ export function parseFoodPhrase(text: string): FoodPhrase {
     : { ...leading, text, alternatives: interpretations.slice(0, -1) };
 }
 
-/** Returns the name for a new food: the text without an amount that has a number or "of". */
-export function suggestFoodName({ text, amount, foodText, alternatives }: FoodPhrase): string {
-  if (amount?.kind === 'unit' || / of /i.test(text)) return foodText;
-  const hasQuantity = amount !== null && (amount.quantity !== 1 || /^(1|an?|one) /i.test(text));
-  return hasQuantity && alternatives.length > 0 ? foodText : text;
+/** Returns the name for a new food. It keeps a portion word that can belong to it: "Quest bar". */
+export function suggestFoodName({ text, amount, foodText }: FoodPhrase): string {
+  const hasClearAmount = amount?.kind === 'unit' || / of( |$)/i.test(text);
+  const name = hasClearAmount ? foodText : (parseLeadingQuantity(text).at(-1)?.foodText ?? text);
+  return name.slice(0, FOOD_NAME_MAX_LENGTH);
 }

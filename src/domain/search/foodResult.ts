@@ -1,10 +1,7 @@
 import type { Food } from '../food/food';
 import { getDefaultServing, type Serving } from '../food/serving';
 import type { FoodMatch } from './foodMatch';
-import type { FoodPhrase } from './foodPhrase';
 import { restoreServing, type LoggedServing } from './loggedServing';
-import { resolveServing } from './resolveServing';
-import { createSearchTerms, startsWithTerms } from './searchTerm';
 
 /** A food with the amount that one tap logs. */
 export interface FoodResult {
@@ -23,32 +20,6 @@ export type MatchResult = FoodMatch & FoodResult;
 /** Offers `food` at its last amount, or at its default portion. */
 export function createSuggestion(food: Food, lastServing: LoggedServing | undefined): FoodResult {
   return { food, serving: restoreServing(food, lastServing) ?? getDefaultServing(food) };
-}
-
-/**
- * Gives each of `matches` the amount of `phrase`. Words that begin the name of a food are not an
- * amount of it: "quarter pou" is a whole Quarter Pounder.
- */
-export function applyPhrase(
-  matches: readonly FoodMatch[],
-  phrase: FoodPhrase,
-  lastServings: ReadonlyMap<string, LoggedServing>,
-): MatchResult[] {
-  const alternatives = phrase.alternatives.map(({ amount, foodText }) => ({
-    amount,
-    terms: createSearchTerms(foodText),
-  }));
-  return matches.map((match) => {
-    const { food, names } = match;
-    const { amount } =
-      alternatives.find(({ terms }) =>
-        names.some(({ tokens }) => startsWithTerms(tokens, terms)),
-      ) ?? phrase;
-    const lastServing = lastServings.get(food.id);
-    return amount === null
-      ? { ...match, ...createSuggestion(food, lastServing) }
-      : { ...match, serving: resolveServing(match, amount, restoreServing(food, lastServing)) };
-  });
 }
 
 /** Returns the food that the text most likely means: "butter" is not a recent "Peanut butter". */

@@ -1,6 +1,6 @@
 import type { Amount } from './amount';
 import type { FoodPhrase } from './foodPhrase';
-import { tokenizePortion } from './measures';
+import { tokenizePortion } from './portionWords';
 import { isStopWord, splitWords } from './tokens';
 
 /** Each variant costs a search, so longer texts get none. */
@@ -26,20 +26,30 @@ export function listRespacedTexts(text: string): string[] {
 }
 
 /** The omitted word of "2 slivers cake" may be the measure, so the food must have that portion. */
-function requirePortionWord(amount: Amount | null, word: string): Amount | null {
+function requirePortionWords(amount: Amount | null, omittedText: string): Amount | null {
   if (amount?.kind !== 'portion') return amount;
-  const canBeMeasure = amount.words.length === 0 || /\d/.test(word);
-  return canBeMeasure ? { ...amount, words: [...amount.words, ...tokenizePortion(word)] } : amount;
+  const canBeMeasure = amount.words.length === 0 || /\d/.test(omittedText);
+  const words = canBeMeasure ? [...amount.words, ...tokenizePortion(omittedText)] : amount.words;
+  return { ...amount, words };
 }
 
-/** Returns `phrase` without each one of its words in turn. */
-export function listShorterPhrases(phrase: FoodPhrase): FoodPhrase[] {
-  const words = splitWords(phrase.foodText).filter((word) => !isStopWord(word));
+/** Returns what to search for when `phrase` finds nothing: each word omitted, then the last alone. */
+export function listSimilarPhrases(phrase: FoodPhrase): FoodPhrase[] {
+  const { text, amount, foodText, alternatives } = phrase;
+  if (foodText === '') {
+    // The measure in "2 rashers" can also be the food.
+    return alternatives
+      .filter((alternative) => alternative.amount !== null && !alternative.foodText.includes(' '))
+      .map((alternative) => ({ ...alternative, text, alternatives: [] }));
+  }
+  const words = splitWords(foodText).filter((word) => !isStopWord(word));
   if (words.length < 2 || words.length > MAX_WORD_COUNT) return [];
-  return words.map((omittedWord, omittedIndex) => ({
-    text: phrase.text,
-    foodText: words.filter((_, index) => index !== omittedIndex).join(' '),
-    amount: requirePortionWord(phrase.amount, omittedWord),
+  const omissions = words.map((word) => [word]);
+  if (words.length > 2) omissions.push(words.slice(0, -1));
+  return omissions.map((omittedWords) => ({
+    text,
+    foodText: words.filter((word) => !omittedWords.includes(word)).join(' '),
+    amount: requirePortionWords(amount, omittedWords.join(' ')),
     alternatives: [],
   }));
 }

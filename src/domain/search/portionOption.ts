@@ -1,7 +1,7 @@
 import type { Food, FoodPortion } from '../food/food';
 import type { Serving } from '../food/serving';
 import { parsePortionLabel } from '../food/portionLabel';
-import { tokenizePortion } from './measures';
+import { tokenizePortion } from './portionWords';
 
 /** A portion of a food, with its label in the form that typed measures are compared with. */
 export interface PortionOption {

@@ -11,7 +11,7 @@ const MULTIPLIERS = new Map([
 
 /** Regular expression sources, without capturing groups. */
 export const NUMBER_SOURCE = '(?:\\d+(?:[.,]\\d*)?|[.,]\\d+)';
-const COUNT_SOURCE = `(?:\\d+|an?|${COUNT_WORDS.join('|')})`;
+export const COUNT_SOURCE = `(?:\\d+|an?|${COUNT_WORDS.join('|')})`;
 const FRACTION_SOURCE = '(?:\\d+ )?\\d+/[1-9]\\d*';
 const MULTIPLE_SOURCE = `(?:(?:an?|one|two|three) )?(?:${[...MULTIPLIERS.keys()].join('|')})s?`;
 const DIGIT_QUANTITY_SOURCE = `(?:${FRACTION_SOURCE}|${NUMBER_SOURCE})`;
@@ -56,7 +56,7 @@ function formatSum(countText: string, fractionText: string): string {
 export function normalizeQuantities(text: string): string {
   return text
     .replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKD').replace('⁄', '/')} `)
-    .replace(/×/g, 'x')
+    .replace(/×/g, ' x ')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/\bhalf (?:and|&|n) half\b/gi, 'half-and-half')

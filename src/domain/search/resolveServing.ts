@@ -29,15 +29,12 @@ function findNamedOption(
   return exactOption ?? matchingOptions[0];
 }
 
-/** Converts between cups and spoons, which have fixed volumes: a teaspoon is ⅓ tablespoon. */
-function convertKitchenMeasure(
+/** A food in grams needs a cup or spoon portion, which gives its density. */
+function convertVolume(
   options: readonly PortionOption[],
   { food }: FoodMatch,
-  { words, quantity }: PortionAmount,
+  volumeMl: number,
 ): Serving | null {
-  const measureMl = ML_BY_KITCHEN_MEASURE.get(words.join(' '));
-  if (measureMl === undefined) return null;
-  const volumeMl = quantity * measureMl;
   if (food.baseUnit === 'ml') return { portion: UNIT_PORTIONS.metric.ml, quantity: volumeMl };
   for (const option of options) {
     const optionMl = ML_BY_KITCHEN_MEASURE.get(option.words.join(' '));
@@ -66,12 +63,19 @@ function resolvePortionAmount(
   }
   const pieceOption = words.join(' ') === 'piece' ? options.find(isPieceOption) : undefined;
   if (pieceOption !== undefined) return createServing(pieceOption, quantity);
-  return convertKitchenMeasure(options, match, amount);
+  const measureMl = ML_BY_KITCHEN_MEASURE.get(words.join(' '));
+  return measureMl === undefined ? null : convertVolume(options, match, quantity * measureMl);
 }
 
-function resolveUnitAmount({ food }: FoodMatch, { unit, quantity }: UnitAmount): Serving | null {
-  const portion = unit.portions[food.baseUnit];
-  return portion === undefined ? null : { portion, quantity: quantity * unit.factor };
+function resolveUnitAmount(
+  options: readonly PortionOption[],
+  match: FoodMatch,
+  { unit, quantity }: UnitAmount,
+): Serving | null {
+  const { portions, factor } = unit;
+  const portion = portions[match.food.baseUnit];
+  if (portion !== undefined) return { portion, quantity: quantity * factor };
+  return portions.ml ? convertVolume(options, match, quantity * factor * portions.ml.amount) : null;
 }
 
 /** Applies `amount` to a food. Null when the food lacks that portion or it is out of range. */
@@ -80,9 +84,10 @@ export function resolveServing(
   amount: Amount,
   lastServing: Serving | null,
 ): Serving | null {
+  const options = listPortionOptions(match.food, lastServing);
   const serving =
     amount.kind === 'unit'
-      ? resolveUnitAmount(match, amount)
-      : resolvePortionAmount(listPortionOptions(match.food, lastServing), match, amount);
+      ? resolveUnitAmount(options, match, amount)
+      : resolvePortionAmount(options, match, amount);
   return serving && normalizeServing(serving, match.food.baseUnit);
 }

@@ -1,11 +1,6 @@
 import { suggestFoodName, type FoodPhrase } from './foodPhrase';
 import type { QuickAddOffer } from './foodQuery';
-import {
-  findBestResult,
-  omitEmptySections,
-  type FoodSection,
-  type MatchResult,
-} from './foodResult';
+import { omitEmptySections, type FoodSection, type MatchResult } from './foodResult';
 
 export interface PhraseResults {
   phrase: FoodPhrase;
@@ -17,8 +12,8 @@ export interface PhraseResults {
 /** Everything that Food Search shows for one query. */
 export interface SearchOutcome {
   sections: FoodSection[];
-  /** The food that the query most likely means. */
-  bestFoodId?: string;
+  /** The first match of a query, which is emphasized. Suggestions have none. */
+  topFoodId?: string;
   /** Set instead of `sections` when the query names several foods. */
   reviewItems?: PhraseResults[];
   quickAdd?: QuickAddOffer;
@@ -48,7 +43,7 @@ export function createSearchOutcome(
     newFoodName: suggestFoodName(item.phrase),
   };
   if (quickAdd !== null) return { ...outcome, quickAdd };
-  if (!item.isApproximate) return { ...outcome, bestFoodId: findBestResult(item.results)?.food.id };
+  if (!item.isApproximate) return { ...outcome, topFoodId: item.results[0]?.food.id };
   const isAmountOnly = item.phrase.amount !== null && item.phrase.foodText === '';
   return { ...outcome, notice: isAmountOnly ? 'amountOnly' : 'noMatch' };
 }

@@ -1,11 +1,13 @@
 import { isStopWord, splitWords, stemWord } from './tokens';
 
 const MAX_TERM_COUNT = 12;
+/** Methods that add no fat. The catalog describes most foods made by them only as cooked. */
+const PLAIN_COOKING_METHODS = new Set(['baked', 'boiled', 'broiled', 'grilled', 'steamed']);
 
 /** One word of a query. It matches a token that starts with `prefix` or is one of `tokens`. */
 export interface SearchTerm {
   prefix: string;
-  /** The stem of the word, or its spelling corrections. */
+  /** The stem of the word and any synonym, or its spelling corrections. */
   tokens: readonly string[];
 }
 
@@ -13,9 +15,14 @@ export interface SearchTerm {
 export function createSearchTerms(text: string): SearchTerm[] {
   const words = splitWords(text);
   const keywords = words.filter((word) => !isStopWord(word));
+  const isCookingMethod = (word: string): boolean =>
+    keywords.length > 1 && PLAIN_COOKING_METHODS.has(word);
   return (keywords.length > 0 ? keywords : words)
     .slice(0, MAX_TERM_COUNT)
-    .map((word) => ({ prefix: word, tokens: [stemWord(word)] }));
+    .map((word) => ({
+      prefix: word,
+      tokens: isCookingMethod(word) ? [word, 'cooked'] : [stemWord(word)],
+    }));
 }
 
 export function matchesTerm(token: string, term: SearchTerm): boolean {

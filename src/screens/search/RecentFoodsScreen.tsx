@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { EditorTitle } from '../../components/food/EditorTitle';
 import { AddedBar } from '../../components/search/AddedBar';
 import { FoodResultList } from '../../components/search/FoodResultList';
+import { MealSwitcher } from '../../components/search/MealSwitcher';
 import { useSearchLog } from '../../components/search/useSearchLog';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -39,7 +39,12 @@ export function RecentFoodsScreen({ navigation, route }: ScreenProps<'RecentFood
   );
   return (
     <Screen
-      title={<EditorTitle title="Recent" date={slot.date} />}
+      title={
+        <MealSwitcher
+          slot={slot}
+          onChange={(meal) => navigation.setParams({ slot: { ...slot, meal } })}
+        />
+      }
       isScrollable={false}
       footer={log.addedEntries.length > 0 && <AddedBar log={log} />}
     >

@@ -1,33 +1,35 @@
 import { selectLastServings } from '../../database/foodHistoryRepository';
+import type { Interpretation } from '../../domain/search/amount';
+import { applyPhrase, type PhraseMatches } from '../../domain/search/applyPhrase';
 import type { FoodMatch } from '../../domain/search/foodMatch';
 import type { FoodPhrase } from '../../domain/search/foodPhrase';
-import { applyPhrase } from '../../domain/search/foodResult';
-import { listRespacedTexts, listShorterPhrases } from '../../domain/search/phraseVariants';
+import { listRespacedTexts, listSimilarPhrases } from '../../domain/search/phraseVariants';
 import type { PhraseResults } from '../../domain/search/searchOutcome';
 import type { FoodSource } from '../../services/foodSource';
 import type { SearchServices } from './readFoodSource';
 
-interface PhraseMatches {
-  phrase: FoodPhrase;
-  matches: FoodMatch[];
-}
+/** Up to this many inexact matches of several words can be a coincidence, as for "oat meal". */
+const MAX_INCIDENTAL_MATCH_COUNT = 2;
 
-/** Applies the first alternative of `phrase` whose text is the whole name of a food. */
-async function preferWholeName(foodSource: FoodSource, phrase: FoodPhrase): Promise<FoodPhrase> {
+async function findWholeName(
+  foodSource: FoodSource,
+  phrase: FoodPhrase,
+): Promise<Interpretation | undefined> {
   for (const alternative of phrase.alternatives) {
-    if (await foodSource.hasFoodName(alternative.foodText)) {
-      return { ...phrase, ...alternative, alternatives: [] };
-    }
+    if (await foodSource.hasFoodName(alternative.foodText)) return alternative;
   }
-  return phrase;
+  return undefined;
 }
 
-/** Finds "oat meal" and "icedcoffee", whose only error is a space. */
-async function findRespacedMatches(foodSource: FoodSource, text: string): Promise<FoodMatch[]> {
+/** Searches for `text`, or for the food whose name differs from it only by a space. */
+async function findMatches(foodSource: FoodSource, text: string): Promise<FoodMatch[]> {
+  const matches = await foodSource.searchFoods(text);
+  const incidentalCount = text.includes(' ') ? MAX_INCIDENTAL_MATCH_COUNT : 0;
+  if (matches.length > incidentalCount || matches.some((match) => match.isExact)) return matches;
   for (const respacedText of listRespacedTexts(text)) {
     if (await foodSource.hasFoodName(respacedText)) return foodSource.searchFoods(respacedText);
   }
-  return [];
+  return matches;
 }
 
 async function findSimilarMatches(
@@ -35,10 +37,10 @@ async function findSimilarMatches(
   phrase: FoodPhrase,
 ): Promise<PhraseMatches> {
   const attempts: PhraseMatches[] = [];
-  for (const shorterPhrase of listShorterPhrases(phrase)) {
-    const matches = await foodSource.searchFoods(shorterPhrase.foodText);
-    if (matches.some((match) => match.isExact)) return { phrase: shorterPhrase, matches };
-    if (matches.length > 0) attempts.push({ phrase: shorterPhrase, matches });
+  for (const similarPhrase of listSimilarPhrases(phrase)) {
+    const matches = await foodSource.searchFoods(similarPhrase.foodText);
+    if (matches.some((match) => match.isExact)) return { phrase: similarPhrase, matches };
+    if (matches.length > 0) attempts.push({ phrase: similarPhrase, matches });
   }
   return attempts[0] ?? { phrase, matches: [] };
 }
@@ -46,25 +48,18 @@ async function findSimilarMatches(
 /** Finds the foods for one phrase, each with the typed amount or else the last one used. */
 export async function searchPhrase(
   { database, foodSource }: SearchServices,
-  typedPhrase: FoodPhrase,
+  phrase: FoodPhrase,
 ): Promise<PhraseResults> {
-  const wholePhrase = await preferWholeName(foodSource, typedPhrase);
-  let fullMatches = await foodSource.searchFoods(wholePhrase.foodText);
-  if (fullMatches.length === 0) {
-    fullMatches = await findRespacedMatches(foodSource, wholePhrase.foodText);
-  }
-  const isApproximate = fullMatches.length === 0;
-  const { phrase, matches } = isApproximate
-    ? await findSimilarMatches(foodSource, wholePhrase)
-    : { phrase: wholePhrase, matches: fullMatches };
+  const wholeName = await findWholeName(foodSource, phrase);
+  const matches = await findMatches(foodSource, (wholeName ?? phrase).foodText);
+  const isApproximate = matches.length === 0;
+  const phraseMatches = isApproximate
+    ? await findSimilarMatches(foodSource, phrase)
+    : { phrase, wholeName, matches };
 
-  const lastServings = await selectLastServings(
-    database,
-    matches.map(({ food }) => food.id),
+  const usedFoodIds = phraseMatches.matches.flatMap(({ food }) =>
+    food.lastUsedAt === null ? [] : food.id,
   );
-  return {
-    phrase: wholePhrase,
-    results: applyPhrase(matches, phrase, lastServings),
-    isApproximate,
-  };
+  const lastServings = await selectLastServings(database, usedFoodIds);
+  return { phrase, results: applyPhrase(phraseMatches, lastServings), isApproximate };
 }
