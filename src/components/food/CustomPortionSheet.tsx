@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import type { Food, Portion } from '../../domain/food/food';
 import { createPortionFormSchema, type PortionDraft } from '../../domain/food/portionForm';
 import { UNIT_PORTIONS } from '../../domain/food/serving';
 import { formatPortionTitle } from '../../domain/food/servingText';
 import { useAddCustomPortion } from '../../hooks/foods';
 import { useProfile } from '../../hooks/profile';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -34,6 +35,11 @@ export function CustomPortionSheet({ food, onAdded, onClose }: CustomPortionShee
     resolver: zodResolver(createPortionFormSchema(unitPortion)),
     defaultValues: { label: '', amount: '' },
   });
+  const { isDirty } = useFormState({ control });
+
+  async function handleClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
 
   async function savePortion(draft: PortionDraft): Promise<void> {
     const portion = { ...draft, id: generateId() };
@@ -47,7 +53,7 @@ export function CustomPortionSheet({ food, onAdded, onClose }: CustomPortionShee
   return (
     <Sheet
       title="Your own portions"
-      onClose={onClose}
+      onClose={handleClose}
       footer={<Button label="Add portion" onPress={handleSubmit(savePortion)} />}
     >
       <Text color="onSurfaceVariant">

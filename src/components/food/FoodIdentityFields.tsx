@@ -41,6 +41,7 @@ export function FoodIdentityFields({ hasAutoFocus }: { hasAutoFocus: boolean }):
         control={control}
         name="description"
         label="Brand or note (optional)"
+        placeholder="e.g. Homemade"
         maxLength={DESCRIPTION_MAX_LENGTH}
       />
       {isEmojiSheetOpen && (

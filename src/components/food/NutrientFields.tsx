@@ -21,8 +21,9 @@ interface NutrientFieldsProps {
 export function NutrientFields({ hasAutoFocus, leadingField }: NutrientFieldsProps): ReactNode {
   const { formatNumber } = useFormatter();
   const { control } = useFormContext<{ nutrients: NutrientFieldValues }>();
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields } = useFormState({ control });
   const macroKcal = findMismatchedMacroKcal(useWatch({ control, name: 'nutrients' }));
+  const isEditedAndValid = dirtyFields.nutrients !== undefined && errors.nutrients === undefined;
   return (
     <>
       <View style={styles.row}>
@@ -49,8 +50,8 @@ export function NutrientFields({ hasAutoFocus, leadingField }: NutrientFieldsPro
           />
         ))}
       </View>
-      <FieldError message={errors.nutrients?.root?.message} />
-      {macroKcal !== null && errors.nutrients === undefined && (
+      <FieldError message={errors.nutrients?.message} />
+      {macroKcal !== null && isEditedAndValid && (
         <Banner
           tone="warning"
           icon="information-circle-outline"

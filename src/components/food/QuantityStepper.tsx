@@ -6,7 +6,7 @@ import { FONT_FAMILIES, TEXT_STYLES } from '../../theme/typography';
 import { createThemedStyles, useColors } from '../../theme/useTheme';
 import { IconButton } from '../ui/IconButton';
 
-/** The field has a fixed width, which holds five characters at this scale. */
+/** The narrowest field holds five characters at this scale. */
 const MAX_INPUT_FONT_SCALE = 1.3;
 
 interface QuantityStepperProps {
@@ -77,8 +77,9 @@ export function QuantityStepper(props: QuantityStepperProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   input: {
+    flexGrow: 1,
     width: 72,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,

@@ -11,11 +11,14 @@ import {
   createServingFormSchema,
   type ServingFormValues,
 } from '../../domain/food/servingForm';
+import { parseDecimal } from '../../domain/numbers/numberField';
 import { useFormatter } from '../../hooks/useFormatter';
 
 export interface ServingForm {
   form: UseFormReturn<ServingFormValues, unknown, Serving>;
   portion: Portion;
+  /** The number in the field, even when it is out of range. 0 for any other text. */
+  typedQuantity: number;
   /** Null while the typed quantity is invalid. */
   serving: Serving | null;
   selectPortion: (portion: Portion) => void;
@@ -65,5 +68,6 @@ export function useServingForm(
   useEffect(() => replaceMissingPortion(), [portionListKey]);
 
   const serving = quantity === undefined ? null : { portion, quantity };
-  return { form, portion, serving, selectPortion, setQuantity };
+  const typedQuantity = quantity ?? parseDecimal(quantityText) ?? 0;
+  return { form, portion, typedQuantity, serving, selectPortion, setQuantity };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { FoodIdentityFields } from '../../components/food/FoodIdentityFields';
 import { FoodNutritionFields } from '../../components/food/FoodNutritionFields';
 import { FoodPortionFields } from '../../components/food/FoodPortionFields';
@@ -48,6 +48,11 @@ export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): 
     navigation.popTo('PortionPicker', pickerParams, { merge: true });
   }
 
+  // The macro sum error belongs to no single field, so the form would not scroll to it.
+  function handleInvalid(errors: FieldErrors<FoodFormValues>): void {
+    if (errors.nutrients?.message) form.setFocus('nutrients.proteinG');
+  }
+
   async function handleDelete(ownFood: Food): Promise<void> {
     const result = await deleteFood(ownFood);
     if (!result.isSuccess) return;
@@ -68,7 +73,9 @@ export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): 
     <Screen
       title={food ? 'Edit food' : 'Create food'}
       action={deleteButton}
-      footer={<Button label="Save food" onPress={() => form.handleSubmit(handleSave)()} />}
+      footer={
+        <Button label="Save food" onPress={() => form.handleSubmit(handleSave, handleInvalid)()} />
+      }
     >
       {food?.source === 'online' && (
         <Banner

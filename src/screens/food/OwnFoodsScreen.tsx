@@ -14,7 +14,7 @@ export function OwnFoodsScreen({ navigation }: ScreenProps<'OwnFoods'>): ReactNo
   const foodsQuery = useOwnFoods();
   return (
     <Screen
-      title="My foods"
+      title="Your foods"
       isScrollable={false}
       footer={
         <Button
