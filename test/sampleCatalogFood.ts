@@ -1,10 +1,14 @@
-import { createCatalogFood, type CatalogRecord } from '../src/domain/food/catalogFood';
+import { createCatalogFood } from '../src/domain/food/catalogFood';
+import type { CatalogCsvRow } from '../src/domain/search/catalogEntry';
 
-export const YOGHURT_RECORD: CatalogRecord = {
+export const YOGHURT_RECORD: CatalogCsvRow = {
   id: 'usda-01116',
   name: 'Natural yoghurt',
   description: 'Whole milk',
+  aliases: '',
   emoji: '🥣',
+  rank: 1,
+  isBranded: 0,
   baseUnit: 'g',
   kcalPer100: 61,
   proteinPer100: 3.47,

@@ -1,5 +1,55 @@
 import { fillField, openScenario, openTab, tapButton, tapRadio, test } from '../fixtures';
+import { openPortionPicker } from '../foodSteps';
 import { captureScreen, scrollToEnd } from './captureScreen';
+
+test('portion picker screens', async ({ page }) => {
+  await openScenario(page, 'one_month');
+  await tapButton(page, 'Add food');
+  await openPortionPicker(page, 'natural yoghurt');
+  await tapRadio(page, /^Bowl/);
+  await fillField(page, 'Quantity', '1.25');
+  await tapButton(page, 'Increase quantity');
+  await captureScreen(page, 'food-picker-1');
+  await tapButton(page, 'Add portion, your own');
+  await fillField(page, 'Portion name', 'my big blue bowl from the top shelf');
+  await fillField(page, 'Portion size', '420');
+  await tapButton(page, 'Add portion');
+  await fillField(page, 'Quantity', '20');
+  await captureScreen(page, 'food-picker-2-over-target');
+  await tapButton(page, 'Add portion, your own');
+  await tapButton(page, 'Add portion');
+  await captureScreen(page, 'food-picker-3-own-portions');
+  await tapButton(page, 'Close');
+  await tapRadio(page, /^Grams/);
+  await fillField(page, 'Quantity', '2500');
+  await tapButton(page, 'Add to lunch');
+  await captureScreen(page, 'food-picker-4-error');
+  await tapButton(page, 'Edit food');
+  await captureScreen(page, 'food-picker-5-catalog-copy');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Discard');
+  await openPortionPicker(page, 'onions, boiled');
+  await captureScreen(page, 'food-picker-6-many-portions');
+  await tapButton(page, 'Back');
+  await openPortionPicker(page, 'rapeseed oil for salads');
+  await captureScreen(page, 'food-picker-7-long-name');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Quick add');
+  await fillField(page, 'Calories', '450');
+  await fillField(page, 'Protein', '28');
+  await captureScreen(page, 'food-quick-add');
+});
+
+test('imperial portion picker', async ({ page }) => {
+  await openScenario(page, 'imperial');
+  await tapRadio(page, /Saturday.* 9 January/);
+  await tapButton(page, 'Add food');
+  await openPortionPicker(page, 'semi-skimmed milk');
+  await captureScreen(page, 'food-picker-8-imperial-plan');
+  await scrollToEnd(page);
+  await captureScreen(page, 'food-picker-9-imperial-plan-end');
+});
 
 test('entry editor screens', async ({ page }) => {
   await openScenario(page, 'one_month');
@@ -18,7 +68,7 @@ test('entry editor screens', async ({ page }) => {
 test('own food screens', async ({ page }) => {
   await openScenario(page, 'empty_day');
   await tapButton(page, 'Settings');
-  await tapButton(page, /^My foods/);
+  await tapButton(page, /^Your foods/);
   await captureScreen(page, 'food-own-1-empty');
   await tapButton(page, 'Create food');
   await captureScreen(page, 'food-form-1-new');
