@@ -40,6 +40,8 @@ test('settings screens', async ({ page }) => {
   await captureScreen(page, 'settings-2-end');
   await tapButton(page, 'Privacy');
   await captureScreen(page, 'settings-9-privacy');
+  await scrollToEnd(page);
+  await captureScreen(page, 'settings-9-privacy-end');
 });
 
 test('export, restore and deletion screens', async ({ page }) => {

@@ -31,7 +31,7 @@ export function AutomaticTargets(): ReactNode {
         Energy at rest comes from your sex, age, height and weight, by the Mifflin–St Jeor equation.
         Your targets follow each new weight.
       </Footnote>
-      <SettingsGroup title="How it is shared">
+      <SettingsGroup title="Your macros">
         <ListRow
           title="Protein"
           subtitle={`${proteinRate} g for each ${weightUnit.symbol} you weigh`}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useDaySummary } from '../../hooks/daySummaries';
 import { useDisplayUnits, useProfile } from '../../hooks/profile';
+import { useNextReminderText } from '../../hooks/reminders';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { useStackNavigation } from '../../navigation/stack';
@@ -14,6 +15,7 @@ export function GoalsGroup(): ReactNode {
   const units = useDisplayUnits();
   const { formatNumber, formatWithUnit } = useFormatter();
   const targets = useDaySummary(useToday()).data?.targets;
+  const nextReminderText = useNextReminderText();
   const [isWaterGoalOpen, setIsWaterGoalOpen] = useState(false);
   return (
     <>
@@ -44,6 +46,7 @@ export function GoalsGroup(): ReactNode {
           icon="notifications"
           iconColor="water"
           title="Water reminders"
+          value={nextReminderText === null ? 'Off' : 'On'}
           onPress={() => navigation.navigate('ReminderSettings')}
         />
       </SettingsGroup>

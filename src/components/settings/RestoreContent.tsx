@@ -10,6 +10,11 @@ import { RecordCountsCard } from './RecordCountsCard';
 import { describeRestoreError } from './restoreErrorTexts';
 import { SettingsRow } from './SettingsRow';
 
+const SUMMARY_INTROS = {
+  checked: { icon: 'checkmark-circle', tone: 'success', title: 'Ready to restore' },
+  restoring: { icon: 'download-outline', tone: 'neutral', title: 'Bringing it all back' },
+} as const;
+
 export function RestoreSteps(): ReactNode {
   return (
     <ListCard>
@@ -21,7 +26,7 @@ export function RestoreSteps(): ReactNode {
       <SettingsRow
         icon="paper-plane-outline"
         title="Send the file to this one"
-        subtitle="By a cloud drive, a message or a nearby share"
+        subtitle="A cloud drive or an email will do"
       />
       <SettingsRow
         icon="folder-open-outline"
@@ -58,9 +63,7 @@ export function RestoreContent({ state }: { state: RestoreState }): ReactNode {
   return (
     <>
       <PageIntro
-        icon="checkmark-circle"
-        tone="success"
-        title="Ready to restore"
+        {...SUMMARY_INTROS[state.step]}
         message={`Exported on ${formatDate(state.summary.exportDate, 'dayMonthYear')}`}
       />
       <FileCard file={state.file} />

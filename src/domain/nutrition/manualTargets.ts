@@ -14,7 +14,7 @@ const ROUNDING_TOLERANCE_KCAL =
 export type MacroValues = Omit<Nutrients, 'kcal'>;
 
 function createTargetFieldSchema(range: NumberRange, unitSymbol: string): NumberFieldSchema {
-  const message = `Enter a whole number between ${range.min} and ${range.max} ${unitSymbol}`;
+  const message = `Enter ${range.min} to ${range.max} ${unitSymbol}`;
   return createNumberFieldSchema({ range, isInteger: true, message });
 }
 

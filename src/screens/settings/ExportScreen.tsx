@@ -66,7 +66,9 @@ export function ExportScreen(): ReactNode {
       {hasUnsavedActivity && (
         <Banner icon="walk" title="Your current run or walk is left out until you save it" />
       )}
-      <Footnote>The file has no password, so anyone who has it can read it.</Footnote>
+      <Footnote>
+        The file isn’t locked with a password, so keep it somewhere that only you can reach.
+      </Footnote>
     </Screen>
   );
 }

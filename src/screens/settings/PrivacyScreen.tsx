@@ -3,15 +3,16 @@ import { PageIntro } from '../../components/settings/PageIntro';
 import { SettingsGroup } from '../../components/settings/SettingsGroup';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { Screen } from '../../components/ui/Screen';
+import type { ScreenProps } from '../../navigation/routeParams';
 
-export function PrivacyScreen(): ReactNode {
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode {
   return (
     <Screen title="Privacy">
       <PageIntro
         icon="lock-closed"
         tone="success"
         title="Your data is yours"
-        message="Oatmile has no account, no adverts, no analytics and no server. We never see what you log."
+        message="No account, no adverts and no analytics. We never see what you log."
       />
       <SettingsGroup title="What stays on this phone">
         <SettingsRow
@@ -39,12 +40,29 @@ export function PrivacyScreen(): ReactNode {
         <SettingsRow
           icon="map-outline"
           title="Map requests to Mapbox"
-          subtitle="While a map is on screen, Mapbox receives your IP address and the area shown. To count its users, it also receives an identifier, your phone model and system version. Its location telemetry is off, and your route is drawn on the phone."
+          subtitle="While a map is on screen, Mapbox receives your IP address and the area shown. Your route is drawn on the phone."
         />
         <SettingsRow
-          icon="share-outline"
+          icon="phone-portrait-outline"
+          title="A usage count to Mapbox"
+          subtitle="For billing, it also receives an identifier, your phone model and system version. Its location tracking is turned off."
+        />
+        <SettingsRow
+          icon="document-text-outline"
           title="Exports that you share"
           subtitle="An export goes only where you send it. Anyone who has the file can read it."
+        />
+      </SettingsGroup>
+      <SettingsGroup title="Your choices">
+        <SettingsRow
+          icon="share-outline"
+          title="Export data"
+          onPress={() => navigation.navigate('Export')}
+        />
+        <SettingsRow
+          icon="trash-outline"
+          title="Delete all data"
+          onPress={() => navigation.navigate('DeleteData')}
         />
       </SettingsGroup>
     </Screen>
