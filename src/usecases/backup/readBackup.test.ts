@@ -62,7 +62,7 @@ test('a newer version is the reported cause when unknown records precede it', as
 test('a file cut at any offset after its format is refused as truncated', async () => {
   const text = (await exportText(await seedProfile(createTestServices()))).trimEnd();
 
-  for (let length = text.indexOf(','); length < text.length; length++) {
+  for (let length = text.indexOf(','); length < text.length; length += 1) {
     await expect(readText(text.slice(0, length))).rejects.toMatchObject({ reason: 'truncated' });
   }
 });
