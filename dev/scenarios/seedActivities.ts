@@ -26,6 +26,8 @@ const WEEKLY_ROUTINES: Partial<Record<number, Routine>> = {
   3: { type: 'walk', startTime: '12:20', lengthM: 2900, probability: 0.65 },
 };
 const STEP_LENGTH_M: Record<ActivityType, number> = { run: 1.02, walk: 0.73 };
+/** A track stops short of its start, so that both markers show. */
+const LOOP_FRACTION = 0.97;
 const MAX_START_DELAY_MS = 25 * 60_000;
 /** Older tracks are sparse, so that ten years are seeded in seconds. */
 const DETAILED_DAY_COUNT = 21;
@@ -43,7 +45,11 @@ function generateTrack(
   const points: TrackPoint[] = [];
   let distanceM = 0;
   let movingMs = 0;
-  for (let loopDistanceM = 0; loopDistanceM < loop.lengthM * 0.97; loopDistanceM += spacingM) {
+  for (
+    let loopDistanceM = 0;
+    loopDistanceM < loop.lengthM * LOOP_FRACTION;
+    loopDistanceM += spacingM
+  ) {
     const coordinate = unprojectPoint(getLoopPosition(loop, loopDistanceM), GRID_ORIGIN);
     const edgeLengthM = calculateDistanceM(points.at(-1) ?? coordinate, coordinate);
     const speedMps = meanSpeedMps * (1 + 0.07 * Math.sin(speedPhase + distanceM / 520));

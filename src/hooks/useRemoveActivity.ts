@@ -15,7 +15,7 @@ export function useRemoveActivity(): (activity: Activity) => Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `${confirmLabel} this ${type}?`,
       message: isSaved
-        ? `Its route is deleted for good, and its ${formatNumber(kcal)} kcal come off that day.`
+        ? `Its route is deleted for good, and its ${formatNumber(kcal)}\u00A0kcal come off that day.`
         : 'Its route and time are deleted for good.',
       confirmLabel,
       isDestructive: true,

@@ -59,7 +59,7 @@ const PRIVACY_FACTS: readonly Guide[] = [
   {
     icon: 'lock-closed-outline',
     title: 'Works from your pocket',
-    message: 'Recording carries on with the screen locked.',
+    message: 'It keeps going with the screen locked.',
   },
   {
     icon: 'shield-checkmark-outline',

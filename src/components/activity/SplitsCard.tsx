@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { calculateFraction } from '../../domain/numbers/arithmetic';
 import { calculateSplits, formatPace, type Interval } from '../../domain/tracking/pace';
 import { convertFromMetric } from '../../domain/units/units';
 import type { ActivityDetails } from '../../hooks/activities';
 import { useDisplayUnits } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
+const COLUMN_WIDTH = 44;
 const SLOWER_BAR_OPACITY = 0.35;
 
 function getSplitPace({ movingSec, distanceM }: Interval): number {
@@ -21,9 +24,15 @@ export function SplitsCard({ activity, points }: ActivityDetails): ReactNode {
   const styles = useStyles();
   const { formatNumber, formatWithUnit } = useFormatter();
   const unit = useDisplayUnits().distance;
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = { minWidth: COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.body) };
   const splits = calculateSplits(points, activity.movingSec, unit.metricValue);
   if (splits.length === 0) return null;
-  const fastestPace = Math.min(...splits.map(getSplitPace));
+  // A short final split has an unreliable pace, so it sets the scale only when it is alone.
+  const comparedSplits = splits.filter(
+    (split, index) => index === 0 || split.distanceM === unit.metricValue,
+  );
+  const fastestPace = Math.min(...comparedSplits.map(getSplitPace));
 
   function renderSplit(split: Interval, index: number): ReactNode {
     const pace = getSplitPace(split);
@@ -37,7 +46,7 @@ export function SplitsCard({ activity, points }: ActivityDetails): ReactNode {
         aria-label={`${name}: ${formatPace(pace, unit)} per ${unit.symbol}`}
         style={styles.row}
       >
-        <Text color="onSurfaceVariant" isTabular style={styles.column}>
+        <Text color="onSurfaceVariant" isTabular style={columnStyle}>
           {isPartial
             ? formatNumber(convertFromMetric(split.distanceM, unit), unit.decimalCount)
             : index + 1}
@@ -46,12 +55,12 @@ export function SplitsCard({ activity, points }: ActivityDetails): ReactNode {
           <View
             style={[
               styles.bar,
-              { width: `${(100 * fastestPace) / pace}%` },
-              pace > fastestPace && { opacity: SLOWER_BAR_OPACITY },
+              { width: `${100 * calculateFraction(fastestPace, pace)}%` },
+              pace !== fastestPace && { opacity: SLOWER_BAR_OPACITY },
             ]}
           />
         </View>
-        <Text variant="bodyStrong" align="right" isTabular style={styles.column}>
+        <Text variant="bodyStrong" align="right" isTabular style={columnStyle}>
           {formatPace(pace, unit)}
         </Text>
       </View>
@@ -71,7 +80,6 @@ export function SplitsCard({ activity, points }: ActivityDetails): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  column: { minWidth: 44 },
   track: { flex: 1 },
   bar: { height: 18, borderRadius: 7, backgroundColor: colors.calories },
 }));

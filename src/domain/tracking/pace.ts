@@ -92,7 +92,7 @@ export function formatDuration(durationSec: number): string {
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** The time for one `unit` of distance: `6:02`, or a dash without a pace. */
+/** The time for one `unit` of distance: `6:02`, or dashes without a pace. */
 export function formatPace(pace: Pace, unit: DisplayUnit): string {
-  return pace === null ? '–' : formatDuration(pace * unit.metricValue);
+  return pace === null ? '–:––' : formatDuration(pace * unit.metricValue);
 }

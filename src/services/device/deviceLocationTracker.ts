@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import {
-  Accuracy,
-  ActivityType,
+  LocationAccuracy,
+  LocationActivityType,
   getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   hasStartedLocationUpdatesAsync,
@@ -20,8 +20,8 @@ import type { LocationAccess, LocationTracker } from '../locationTracker';
 const TASK_NAME = 'recordLocationFixes';
 
 const TASK_OPTIONS: LocationTaskOptions = {
-  accuracy: Accuracy.BestForNavigation,
-  activityType: ActivityType.Fitness,
+  accuracy: LocationAccuracy.BestForNavigation,
+  activityType: LocationActivityType.Fitness,
   // Fixes must keep arriving during a stop, or it would look like a lost signal.
   distanceInterval: 0,
   timeInterval: 1000,
