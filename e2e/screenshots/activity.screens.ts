@@ -32,7 +32,7 @@ test('activity history and recording screens', async ({ page }) => {
   await page.getByText('Splits').waitFor();
   await captureScreen(page, 'activity-09-summary');
   await tapButton(page, 'Save');
-  await page.getByRole('tablist').waitFor();
+  await page.getByRole('heading', { name: 'Last week' }).scrollIntoViewIfNeeded();
   await scrollToEnd(page);
   await captureScreen(page, 'activity-10-older-weeks');
 });
@@ -63,10 +63,13 @@ test('activity first use and failure states', async ({ page }) => {
   await fastForward(page, 1500);
   await page.getByRole('group', { name: /^Distance: 2/ }).waitFor();
   await captureScreen(page, 'activity-18-map-unavailable');
+  await configureTracker(page, { permission: 'servicesOff' });
+  await captureScreen(page, 'activity-19-location-lost');
+  await configureTracker(page, { permission: 'granted' });
   await fastForward(page, 36_000);
   await page.getByRole('group', { name: /^Distance: 5\d/ }).waitFor();
-  await captureScreen(page, 'activity-19-ten-hours');
+  await captureScreen(page, 'activity-20-ten-hours');
   await tapButton(page, 'Finish');
   await page.getByText('Splits').waitFor();
-  await captureScreen(page, 'activity-20-ten-hours-summary');
+  await captureScreen(page, 'activity-21-ten-hours-summary');
 });

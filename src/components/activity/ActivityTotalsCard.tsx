@@ -20,11 +20,14 @@ export function ActivityTotalsCard({ activity, points }: ActivityDetails): React
   const { formatNumber, formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
   const unit = useDisplayUnits().distance;
+  const route = extendRoute(null, points);
   return (
     <Card variant="list" style={styles.card}>
-      <View style={styles.map}>
-        <RouteMap route={extendRoute(null, points)} emptyMessage="No route was recorded." />
-      </View>
+      {route && (
+        <View style={styles.map}>
+          <RouteMap route={route} />
+        </View>
+      )}
       <View style={styles.totals}>
         <View style={styles.distanceRow}>
           <View>
@@ -42,7 +45,7 @@ export function ActivityTotalsCard({ activity, points }: ActivityDetails): React
         <StatRow>
           <Stat label="Moving time" value={formatDuration(movingSec)} />
           <Stat
-            label="Average pace"
+            label="Pace"
             value={formatPace(calculatePace(activity), unit)}
             unit={`/${unit.symbol}`}
           />

@@ -22,7 +22,7 @@ export function LiveNotice({
         tone="success"
         icon="shield-checkmark"
         title={`Resume or finish your ${type}?`}
-        message="Oatmile closed, but your route is safe."
+        message="Oatmile closed. Your route is safe."
       />
     );
   }

@@ -13,9 +13,8 @@ import { RouteDrawing } from './RouteDrawing';
 const NO_INSETS = { top: 0, bottom: 0 };
 
 interface RouteMapProps extends Partial<Omit<RouteViewProps, 'route'>> {
+  /** Null until a recording has its first point. */
   route: Route | null;
-  /** Shown while `route` is null. */
-  emptyMessage: string;
 }
 
 /** The street map draws no line until its style has loaded, so the SVG route covers it till then. */
@@ -40,7 +39,7 @@ function RouteLayers({
 
 /** Fills its parent with `route`: on a street map when there is one, else on a plain background. */
 export function RouteMap(props: RouteMapProps): ReactNode {
-  const { route, emptyMessage, isLive = false, insets = NO_INSETS } = props;
+  const { route, isLive = false, insets = NO_INSETS } = props;
   const styles = useStyles();
   const mapStatus = useMapStatus();
   const colorScheme = useActiveColorScheme();
@@ -50,7 +49,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
         <View style={[styles.empty, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <IconTile icon="navigate-outline" size={56} background="surface" />
           <Text color="onSurfaceVariant" align="center">
-            {emptyMessage}
+            Your route appears here once GPS finds you. Open sky helps.
           </Text>
         </View>
       ) : (

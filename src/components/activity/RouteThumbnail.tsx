@@ -4,7 +4,7 @@ import { THUMBNAIL_EXTENT } from '../../domain/tracking/routeThumbnail';
 import { useColors } from '../../theme/useTheme';
 import { Tile } from '../ui/Tile';
 
-const TILE_SIZE = 48;
+const TILE_SIZE = 44;
 const MARGIN = 28;
 const VIEW_BOX_SIZE = THUMBNAIL_EXTENT + 2 * MARGIN;
 

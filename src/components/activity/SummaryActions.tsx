@@ -25,7 +25,7 @@ export function SummaryActions({ activity }: { activity: Activity }): ReactNode 
   async function handleSave(): Promise<void> {
     if (!(await saveActivity(id)).isSuccess) return;
     haptics.playEffect('success');
-    showToast({ message: `Nice ${type}! ${formatNumber(kcal)} kcal added to your day.` });
+    showToast({ message: `Nice ${type}! ${formatNumber(kcal)} kcal added.` });
     navigation.popTo('Tabs', { screen: 'Activity' });
   }
 

@@ -28,7 +28,7 @@ test.each([
 test.each([
   [0.3596, 'metric', '6:00'],
   [0.3, 'imperial', '8:03'],
-  [null, 'metric', '–:––'],
+  [null, 'metric', '--:--'],
 ] as const)('formatPace of %s s/m in %s units is %s', (pace, system, expectedText) => {
   expect(formatPace(pace, DISPLAY_UNITS[system].distance)).toBe(expectedText);
 });

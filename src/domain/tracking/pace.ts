@@ -94,5 +94,5 @@ export function formatDuration(durationSec: number): string {
 
 /** The time for one `unit` of distance: `6:02`, or dashes without a pace. */
 export function formatPace(pace: Pace, unit: DisplayUnit): string {
-  return pace === null ? '–:––' : formatDuration(pace * unit.metricValue);
+  return pace === null ? '--:--' : formatDuration(pace * unit.metricValue);
 }

@@ -33,7 +33,6 @@ function LiveTrackingContent(props: { live: LiveRecording; isRecovered: boolean 
         <RouteMap
           isLive
           route={route}
-          emptyMessage="Your route appears here once GPS finds you. Open sky helps."
           insets={{ top: insets.top + MIN_TOUCH_SIZE, bottom: PANEL_OVERLAP }}
         />
         <LiveHeader live={live} />

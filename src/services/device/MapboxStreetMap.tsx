@@ -38,7 +38,7 @@ export function MapboxStreetMap({ onLoad, ...props }: StreetMapProps): ReactNode
   const ornamentBottom = insets.bottom + ORNAMENT_MARGIN;
   return (
     <MapView
-      aria-label="Map of your route"
+      accessibilityLabel="Map of your route"
       styleURL={`mapbox://styles/${styleId}`}
       onDidFinishLoadingStyle={onLoad}
       // Mapbox's terms require the logo and the attribution to stay visible.
