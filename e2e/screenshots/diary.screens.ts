@@ -10,7 +10,7 @@ import {
 } from '../fixtures';
 import { captureScreen, scrollToEnd } from './captureScreen';
 
-const LONG_NAME = 'Grandma’s slow-roasted lamb shoulder with rosemary and garlic';
+const LONG_NAME = 'Granny’s slow-roasted lamb shoulder with rosemary and garlic';
 
 function tapCalendarDate(page: Page, name: RegExp) {
   return page.getByRole('checkbox', { name }).tap();
@@ -46,7 +46,7 @@ test('empty Today and Diary screens', async ({ page }) => {
   await openTab(page, 'Diary');
   await captureScreen(page, 'diary-empty');
   await tapButton(page, 'Day options');
-  await tapButton(page, 'Saved meals');
+  await tapButton(page, /^Saved meals/);
   await captureScreen(page, 'diary-saved-meals-empty');
 });
 
@@ -65,7 +65,7 @@ test('Diary screens', async ({ page }) => {
 
   await tapButton(page, 'Lunch options');
   await captureScreen(page, 'diary-5-meal-menu');
-  await tapButton(page, 'Copy lunch');
+  await tapButton(page, /^Copy lunch/);
   await tapCalendarDate(page, / 11 January/);
   await tapCalendarDate(page, / 13 January/);
   await captureScreen(page, 'diary-6-copy');
@@ -76,13 +76,13 @@ test('Diary screens', async ({ page }) => {
   await captureScreen(page, 'diary-8-future-day');
 
   await tapButton(page, 'Lunch options');
-  await tapButton(page, 'Save as a meal');
+  await tapButton(page, /^Save as a meal/);
   await tapButton(page, 'Save');
   await captureScreen(page, 'diary-save-meal-error');
   await fillField(page, 'Meal name', 'Office lunch');
   await tapButton(page, 'Save');
   await tapButton(page, 'Day options');
   await captureScreen(page, 'diary-9-day-menu');
-  await tapButton(page, 'Saved meals');
+  await tapButton(page, /^Saved meals/);
   await captureScreen(page, 'diary-saved-meals');
 });

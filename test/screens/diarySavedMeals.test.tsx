@@ -85,6 +85,18 @@ test('a renamed meal is listed under its new name', async () => {
   expect(screen.getByRole('heading', { name: 'Big breakfast' })).toBeOnTheScreen();
 });
 
+test('closing the name sheet asks before it discards a typed name', async () => {
+  await renderSavedMeals();
+  await pressButton('Brunch options');
+  await pressButton('Rename');
+  await fillField('Meal name', 'Big breakfast');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Meal name')).toHaveDisplayValue('Big breakfast');
+});
+
 test('Undo restores a deleted saved meal with its foods', async () => {
   const { database } = await renderSavedMeals();
   await pressButton('Brunch options');

@@ -13,7 +13,7 @@ export function BackToTodayButton(): ReactNode {
   if (date === today) return null;
 
   const buttonProps = {
-    icon: date > today ? 'arrow-undo' : 'arrow-redo',
+    icon: 'return-up-back',
     variant: 'primary',
     accessibilityLabel: 'Back to today',
     onPress: () => selectDate(today),

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { calculateFraction } from '../../domain/numbers/arithmetic';
 import {
-  calculateBudgetKcal,
+  calculateBudget,
+  calculateDayProgress,
   calculateProjectedNutrients,
   type DaySummary,
 } from '../../domain/nutrition/daySummary';
@@ -21,11 +21,11 @@ export function DayProjection({ summary }: { summary: DaySummary }): ReactNode {
   const styles = useStyles();
   const { formatNumber } = useFormatter();
   const projected = calculateProjectedNutrients(summary);
-  const targets = { ...summary.targets, kcal: calculateBudgetKcal(summary) };
   return (
     <View style={styles.row}>
       {PROJECTED_NUTRIENTS.map(({ key, label, unit, color }) => {
-        const valueText = `${formatNumber(projected[key])} of ${formatNumber(targets[key])} ${unit}`;
+        const budget = calculateBudget(summary, key);
+        const valueText = `${formatNumber(projected[key])} of ${formatNumber(budget)} ${unit}`;
         return (
           <View
             key={key}
@@ -40,7 +40,7 @@ export function DayProjection({ summary }: { summary: DaySummary }): ReactNode {
               </Text>
               <Text variant="captionStrong">{valueText}</Text>
             </View>
-            <ProgressBar fraction={calculateFraction(projected[key], targets[key])} color={color} />
+            <ProgressBar {...calculateDayProgress(summary, key)} color={color} />
           </View>
         );
       })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { SPACING } from '../../theme/metrics';
 
@@ -12,9 +13,11 @@ export function DaySections({
   children: ReactNode;
 }): ReactNode {
   return (
-    <View key={date} collapsable={false} style={styles.sections}>
-      {children}
-    </View>
+    <LayoutAnimationConfig key={date} skipEntering skipExiting>
+      <View collapsable={false} style={styles.sections}>
+        {children}
+      </View>
+    </LayoutAnimationConfig>
   );
 }
 

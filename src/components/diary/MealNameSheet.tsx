@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { createMealNameFormSchema, type SavedMeal } from '../../domain/diary/savedMeal';
 import { useSavedMeals } from '../../hooks/savedMeals';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import type { Write } from '../../hooks/useWrite';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
@@ -24,16 +25,21 @@ export function MealNameSheet({ title, meal, onSave, onClose }: MealNameSheetPro
     resolver: zodResolver(createMealNameFormSchema(otherMeals)),
     defaultValues: { name: meal.name },
   });
+  const { isDirty, isSubmitting } = formState;
   const submitName = handleSubmit(async ({ name }) => {
     const result = await onSave(name);
     if (result.isSuccess) onClose();
   });
 
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
     <Sheet
       title={title}
-      onClose={onClose}
-      footer={<Button label="Save" isDisabled={formState.isSubmitting} onPress={submitName} />}
+      onClose={requestClose}
+      footer={<Button label="Save" isDisabled={isSubmitting} onPress={submitName} />}
     >
       <FormField
         control={control}

@@ -12,12 +12,20 @@ import { useOpenFoodSearch } from '../../hooks/useOpenFoodSearch';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { EntryList } from './EntryList';
 import { MealCardHeader } from './MealCardHeader';
 import { MealMenu } from './MealMenu';
 import { RepeatMealButton } from './RepeatMealButton';
 import { AnimatedCard, LAYOUT_TRANSITION, ROW_TRANSITIONS } from './transitions';
+
+const EMPTY_MEAL_ICONS: Record<Meal, IconName> = {
+  breakfast: 'cafe-outline',
+  lunch: 'sunny-outline',
+  dinner: 'moon-outline',
+  snack: 'nutrition-outline',
+};
 
 export function MealSection({ day, meal }: { day: DiaryDay; meal: Meal }): ReactNode {
   const formatter = useFormatter();
@@ -36,7 +44,11 @@ export function MealSection({ day, meal }: { day: DiaryDay; meal: Meal }): React
       layout={LAYOUT_TRANSITION}
       style={styles.card}
     >
-      <MealCardHeader title={name} subtitle={formatMealTotals(entries, formatter)}>
+      <MealCardHeader
+        title={name}
+        subtitle={formatMealTotals(entries, formatter)}
+        icon={entries.length === 0 ? EMPTY_MEAL_ICONS[meal] : undefined}
+      >
         {entries.length > 0 && <MealMenu slot={{ date: day.date, meal }} entries={entries} />}
         <IconButton
           icon="add"

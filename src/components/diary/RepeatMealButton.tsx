@@ -30,8 +30,7 @@ export function RepeatMealButton({ date, group }: RepeatMealButtonProps): ReactN
   const foodNames = formatFoodNames(group.entries);
   return (
     <PressableScale
-      aria-label={label}
-      accessibilityHint={foodNames}
+      aria-label={`${label}: ${foodNames}`}
       onPress={() => repeatEntries(group)}
       style={styles.button}
     >

@@ -10,8 +10,7 @@ import {
   listDates,
   type LocalDate,
 } from '../../domain/dates/localDate';
-import { calculateFraction } from '../../domain/numbers/arithmetic';
-import { calculateBudgetKcal } from '../../domain/nutrition/daySummary';
+import { calculateDayProgress, type DaySummary } from '../../domain/nutrition/daySummary';
 import { useWeekSummaries } from '../../hooks/daySummaries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
@@ -27,18 +26,21 @@ const WEEK_SWIPE_DISTANCE = 48;
 const DRAG_RESISTANCE = 0.4;
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.2;
+const EMPTY_PROGRESS = { fraction: 0, projectedFraction: 0 };
 const WEEK_ACTIONS = [
   { name: 'previousWeek', label: 'Previous week' },
   { name: 'nextWeek', label: 'Next week' },
 ];
 
-function DayButton({ date, fraction }: { date: LocalDate; fraction: number }): ReactNode {
+/** `summary` is undefined while the week loads. */
+function DayButton({ date, summary }: { date: LocalDate; summary?: DaySummary }): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
   const { formatDate } = useFormatter();
   const [selectedDate, selectDate] = useSelectedDate();
   const isSelected = date === selectedDate;
   const isToday = date === useToday();
+  const progress = summary ? calculateDayProgress(summary, 'kcal') : EMPTY_PROGRESS;
 
   function handleWeekAction({ nativeEvent }: AccessibilityActionEvent): void {
     selectDate(
@@ -51,7 +53,7 @@ function DayButton({ date, fraction }: { date: LocalDate; fraction: number }): R
       role="radio"
       aria-checked={isSelected}
       aria-label={formatDate(date, 'full')}
-      accessibilityHint={`${Math.round(fraction * 100)}% of calories eaten`}
+      accessibilityHint={`${Math.round(progress.fraction * 100)}% of calories eaten`}
       accessibilityActions={WEEK_ACTIONS}
       onAccessibilityAction={handleWeekAction}
       onPress={() => {
@@ -67,7 +69,7 @@ function DayButton({ date, fraction }: { date: LocalDate; fraction: number }): R
       >
         {formatDate(date, 'weekday')}
       </Text>
-      <ProgressRing fraction={fraction} size={36} strokeWidth={3} hasDottedTrack>
+      <ProgressRing {...progress} size={36} strokeWidth={3} hasDottedTrack>
         <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {Number(date.slice(8))}
         </Text>
@@ -90,11 +92,6 @@ export function WeekStrip(): ReactNode {
     selectDate(addDays(selectedDate, weekCount * DAYS_PER_WEEK));
   }
 
-  function getEatenFraction(date: LocalDate): number {
-    const summary = summaries?.find((candidate) => candidate.date === date);
-    return summary ? calculateFraction(summary.eaten.kcal, calculateBudgetKcal(summary)) : 0;
-  }
-
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-12, 12])
     .failOffsetY([-12, 12])
@@ -112,7 +109,11 @@ export function WeekStrip(): ReactNode {
     <GestureDetector gesture={swipeGesture}>
       <Animated.View role="radiogroup" aria-label="Day" style={[styles.strip, offsetStyle]}>
         {dates.map((date, weekdayIndex) => (
-          <DayButton key={weekdayIndex} date={date} fraction={getEatenFraction(date)} />
+          <DayButton
+            key={weekdayIndex}
+            date={date}
+            summary={summaries?.find((summary) => summary.date === date)}
+          />
         ))}
       </Animated.View>
     </GestureDetector>

@@ -19,6 +19,8 @@ export function CalorieCard({ summary }: { summary: DaySummary }): ReactNode {
   const isOverBudget = remainingKcal < 0;
   const displayedKcal = Math.abs(remainingKcal);
   const caption = isOverBudget ? 'kcal over' : 'kcal left';
+  const plannedKcal = summary.planned.kcal;
+  const plannedText = plannedKcal > 0 ? ` · ${formatNumber(plannedKcal)} planned` : '';
   return (
     <Card variant="main" style={styles.card}>
       <View style={styles.row}>
@@ -27,6 +29,9 @@ export function CalorieCard({ summary }: { summary: DaySummary }): ReactNode {
             <AnimatedFigure variant="display" value={displayedKcal} />
             <Text color={isOverBudget ? 'warning' : 'onSurfaceVariant'} style={styles.caption}>
               {caption}
+              <Text variant="caption" color="onSurfaceVariant">
+                {plannedText}
+              </Text>
             </Text>
           </View>
           {!isCompact && <CalorieBreakdown summary={summary} />}

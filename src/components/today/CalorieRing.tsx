@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { calculateFraction } from '../../domain/numbers/arithmetic';
 import {
   calculateBudgetKcal,
+  calculateDayProgress,
   calculateRemainingKcal,
   type DaySummary,
 } from '../../domain/nutrition/daySummary';
@@ -14,7 +15,7 @@ const STROKE_RATIO = 0.09;
 const ICON_RATIO = 0.27;
 const INNER_RING_RATIO = 0.76;
 
-/** The eaten share of the day's budget. Any excess continues on a thinner ring inside. */
+/** The eaten and planned shares of the day's budget. Any excess continues on an inner ring. */
 export function CalorieRing({ summary, size }: { summary: DaySummary; size: number }): ReactNode {
   const { formatNumber } = useFormatter();
   const eatenKcal = summary.eaten.kcal;
@@ -29,7 +30,7 @@ export function CalorieRing({ summary, size }: { summary: DaySummary; size: numb
       aria-label={`${formatNumber(eatenKcal)} of ${formatNumber(budgetKcal)} kcal eaten`}
     >
       <ProgressRing
-        fraction={calculateFraction(eatenKcal, budgetKcal)}
+        {...calculateDayProgress(summary, 'kcal')}
         size={size}
         strokeWidth={strokeWidth}
       >

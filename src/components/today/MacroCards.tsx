@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateFraction } from '../../domain/numbers/arithmetic';
-import { calculateRemainingGrams, type DaySummary } from '../../domain/nutrition/daySummary';
+import { calculateDayProgress, type DaySummary } from '../../domain/nutrition/daySummary';
+import { describeMacroBalance } from '../../domain/nutrition/macroBalance';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SPACING } from '../../theme/metrics';
@@ -12,29 +12,30 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 function MacroCard({ macro, summary }: { macro: Macro; summary: DaySummary }): ReactNode {
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const isCompact = useIsCompactLayout();
   const eatenG = summary.eaten[macro.key];
-  const targetG = summary.targets[macro.key];
-  const remainingG = calculateRemainingGrams(summary, macro.key);
-  // The protein target is a minimum. The other two are allowances.
-  const isGoalReached = macro.key === 'proteinG' && remainingG <= 0;
-  const balanceText = `${formatNumber(Math.abs(remainingG))} g ${remainingG < 0 ? 'over' : 'left'}`;
-  const statusText = isGoalReached ? 'Goal met' : balanceText;
+  const targetText = `${formatter.formatNumber(summary.targets[macro.key])} g`;
+  const { statusText, isGoalReached } = describeMacroBalance(summary, macro.key, formatter);
   return (
     <Card
       accessible
       role="group"
-      aria-label={`${macro.label}: ${formatNumber(eatenG)} of ${formatNumber(targetG)} g, ${statusText}`}
+      aria-label={`${macro.label}: ${formatter.formatNumber(eatenG)} of ${targetText}, ${statusText}`}
       style={[styles.card, isCompact && styles.compactCard]}
     >
-      <View>
+      <View style={styles.heading}>
         <Text variant="caption" color="onSurfaceVariant">
           {macro.label}
         </Text>
-        <AnimatedFigure value={eatenG} unit={`/${formatNumber(targetG)} g`} />
+        <View style={styles.amounts}>
+          <AnimatedFigure value={eatenG} />
+          <Text variant="caption" color="onSurfaceVariant">
+            /{targetText}
+          </Text>
+        </View>
       </View>
-      <ProgressBar fraction={calculateFraction(eatenG, targetG)} color={macro.color} />
+      <ProgressBar {...calculateDayProgress(summary, macro.key)} color={macro.color} />
       <Text variant="footnote" color={isGoalReached ? 'success' : 'onSurfaceVariant'}>
         {statusText}
       </Text>
@@ -56,4 +57,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.cardGap },
   card: { flex: 1, gap: 6, padding: 13 },
   compactCard: { paddingHorizontal: 8 },
+  heading: { flexGrow: 1 },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

@@ -1,4 +1,5 @@
 import {
+  calculateDayProgress,
   calculateProjectedNutrients,
   calculateProjectedRemainingKcal,
   calculateRemainingGrams,
@@ -44,4 +45,15 @@ test('calculateRemainingGrams subtracts the rounded eaten grams', () => {
 
 test('calculateRemainingGrams is negative over the target', () => {
   expect(calculateRemainingGrams(SUMMARY, 'fatG')).toBe(-5);
+});
+
+test('calculateDayProgress measures kcal against the target plus exercise', () => {
+  expect(calculateDayProgress(SUMMARY, 'kcal')).toEqual({
+    fraction: 1012 / 1861,
+    projectedFraction: 1379 / 1861,
+  });
+});
+
+test('calculateDayProgress stops at 1 over the target', () => {
+  expect(calculateDayProgress(SUMMARY, 'fatG')).toEqual({ fraction: 1, projectedFraction: 1 });
 });

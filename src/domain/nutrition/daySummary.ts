@@ -1,4 +1,5 @@
 import type { LocalDate } from '../dates/localDate';
+import { calculateFraction } from '../numbers/arithmetic';
 import { sumNutrients, type Nutrients } from './nutrients';
 
 export interface DaySummary {
@@ -35,4 +36,21 @@ export function calculateRemainingGrams(
   macroKey: Exclude<keyof Nutrients, 'kcal'>,
 ): number {
   return Math.round(summary.targets[macroKey]) - Math.round(summary.eaten[macroKey]);
+}
+
+/** Returns the day's target for `key`. For `kcal` it includes exercise. */
+export function calculateBudget(summary: DaySummary, key: keyof Nutrients): number {
+  return key === 'kcal' ? calculateBudgetKcal(summary) : summary.targets[key];
+}
+
+/** Returns the share of the budget that is eaten, and the share that is eaten or planned. */
+export function calculateDayProgress(
+  summary: DaySummary,
+  key: keyof Nutrients,
+): { fraction: number; projectedFraction: number } {
+  const budget = calculateBudget(summary, key);
+  return {
+    fraction: calculateFraction(summary.eaten[key], budget),
+    projectedFraction: calculateFraction(calculateProjectedNutrients(summary)[key], budget),
+  };
 }
