@@ -18,7 +18,7 @@ test('water is logged, deleted by a swipe, restored, and kept across a reload', 
   await expect(page.getByText('2 of 10 glasses · 1,870 ml to go')).toBeVisible();
 
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Water: 580 ml of 2,450 ml' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Water: 580/2,450 ml' })).toBeVisible();
 });
 
 test('reminders are scheduled again after a reload', async ({ page }) => {

@@ -6,7 +6,7 @@ import { captureScreen } from './captureScreen';
 async function captureStepCards(page: Page, stateName: string) {
   await openTab(page, 'Today');
   await page
-    .getByRole('button', { name: /^Step|Count steps$/ })
+    .getByRole('button', { name: /^Steps/ })
     .evaluate((card) => card.scrollIntoView({ block: 'center' }));
   await captureScreen(page, `steps-${stateName}-today`);
   await openTab(page, 'Activity');

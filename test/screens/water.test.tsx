@@ -46,6 +46,16 @@ describe('Water tab', () => {
     expect(screen.getByText('Enter an amount between 10 and 2000 ml')).toBeOnTheScreen();
   });
 
+  test('closing the sheet asks before discarding a typed amount', async () => {
+    await openWaterTab();
+    await pressButton('Custom amount');
+    await fillField('Amount', '420');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('a failed save keeps the typed amount', async () => {
     const { database } = await openWaterTab();
     captureConsole('error');
@@ -108,7 +118,7 @@ describe('the card on Today', () => {
 
     await pressButton('+250 ml of water');
 
-    expect(screen.getByRole('button', { name: 'Water: 250 ml of 2,450 ml' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Water: 250/2,450 ml' })).toBeOnTheScreen();
   });
 
   test('Undo removes the glass', async () => {
@@ -117,7 +127,7 @@ describe('the card on Today', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByRole('button', { name: 'Water: 0 ml of 2,450 ml' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Water: 0/2,450 ml' })).toBeOnTheScreen();
   });
 
   test('logs to a selected earlier day, and opens its log', async () => {

@@ -127,7 +127,7 @@ describe('permission', () => {
     services.reminderScheduler.setPermission('undetermined');
     await emitForeground(services);
 
-    await pressButton('Allow notifications');
+    await pressButton('Allow notifications to get your reminders');
 
     expect(services.reminderScheduler.pendingRequests.size).toBe(13);
   });

@@ -53,7 +53,7 @@ export function TodayStepsCard({ date }: { date: LocalDate }): ReactNode {
     return (
       <CardButton
         title="Steps"
-        accessibilityLabel={`${remedy.title}. ${action.label}`}
+        accessibilityLabel={`Steps: ${remedy.title}. ${action.label}`}
         onPress={action.onPress}
       >
         <Text variant="bodyStrong">{remedy.title}</Text>

@@ -16,8 +16,7 @@ export function NotificationPermissionBanner(): ReactNode {
       <Banner
         tone="warning"
         icon="notifications-outline"
-        title="Allow notifications"
-        message="Your reminders will start as soon as you do."
+        title="Allow notifications to get your reminders"
         onPress={() => updateSettings({ enabled: true })}
       />
     );
@@ -27,7 +26,6 @@ export function NotificationPermissionBanner(): ReactNode {
       tone="warning"
       icon="notifications-off-outline"
       title="Notifications are off — open system settings"
-      message="Your reminders will start once you allow them."
       onPress={() => operatingSystem.openSettings()}
     />
   );

@@ -18,6 +18,12 @@ function formatInterval(intervalMin: number): string {
   return minuteCount === 0 ? `${hourCount} h` : `${hourCount} h ${minuteCount} min`;
 }
 
+function describeInterval(intervalMin: number): string {
+  const hourCount = intervalMin / MINUTES_PER_HOUR;
+  if (!Number.isInteger(hourCount)) return `Every ${formatInterval(intervalMin)}`;
+  return hourCount === 1 ? 'Every hour' : `Every ${hourCount} hours`;
+}
+
 const INTERVAL_OPTIONS = [30, 60, 120, 180, 240].map((value) => ({
   value,
   label: formatInterval(value),
@@ -48,7 +54,7 @@ export function ReminderIntervalCard(props: ReminderIntervalCardProps): ReactNod
           onPress={() => stepInterval(-INTERVAL_STEP_MIN)}
         />
         <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
-          Every {formatInterval(intervalMin)}
+          {describeInterval(intervalMin)}
         </Text>
         <IconButton
           icon="add"

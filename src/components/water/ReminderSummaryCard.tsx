@@ -27,7 +27,7 @@ export function ReminderSummaryCard(props: ReminderSummaryCardProps): ReactNode 
       <View style={styles.switch}>
         <SwitchRow
           title="Water reminders"
-          subtitle="They stop for the day at your goal"
+          subtitle="Quiet once you reach your goal"
           leading={<WaterTile icon="notifications" />}
           value={settings.enabled}
           onChange={onChangeEnabled}

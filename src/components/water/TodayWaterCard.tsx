@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { calculateFraction } from '../../domain/numbers/arithmetic';
+import { convertFromMetric } from '../../domain/units/units';
 import { sumWaterMl } from '../../domain/water/waterLog';
 import { GLASS_ML, isWaterGoalReached } from '../../domain/water/waterProgress';
-import { useProfile } from '../../hooks/profile';
+import { useDisplayUnits, useProfile } from '../../hooks/profile';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
 import { useLogWaterWithUndo, useWaterLogs } from '../../hooks/water';
@@ -21,9 +23,12 @@ function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number 
   const navigation = useStackNavigation();
   const today = useToday();
   const profile = useProfile();
+  const { volume } = useDisplayUnits();
+  const { formatTrimmedNumber } = useFormatter();
   const formatVolume = useVolumeFormatter();
   const logWater = useLogWaterWithUndo(date);
   const glassMl = GLASS_ML[profile.unit];
+  const totalText = formatTrimmedNumber(convertFromMetric(totalMl, volume), volume.decimalCount);
 
   function openLog(): void {
     if (date < today) navigation.navigate('PastWater', { date });
@@ -33,7 +38,7 @@ function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number 
   return (
     <Card style={styles.card}>
       <PressableScale
-        aria-label={`Water: ${formatVolume(totalMl)} of ${formatVolume(profile.waterGoalMl)}`}
+        aria-label={`Water: ${totalText}/${formatVolume(profile.waterGoalMl)}`}
         onPress={openLog}
         style={styles.summary}
       >

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { parseDecimal, type NumberFieldSchema } from '../../domain/numbers/numberField';
 import { convertToMetric, type UnitSystem } from '../../domain/units/units';
 import { useDisplayUnits, useProfile } from '../../hooks/profile';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
 import type { Write } from '../../hooks/useWrite';
@@ -36,20 +37,25 @@ export function VolumeSheet(props: VolumeSheetProps): ReactNode {
   const { volume } = useDisplayUnits();
   const { formatUnitField } = useFormatter();
   const formatVolume = useVolumeFormatter();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(z.object({ amount: fieldSchema })),
     defaultValues: { amount: formatUnitField(props.initialMl, volume) },
   });
+  const { isDirty } = formState;
   const amountText = useWatch({ control, name: 'amount' });
   const submitForm = handleSubmit(async ({ amount }) => {
     const result = await onSubmit(amount);
     if (result.isSuccess) onClose();
   });
 
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button label={submitLabel} onPress={submitForm} />}
     >
       <NumberField
