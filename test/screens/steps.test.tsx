@@ -81,7 +81,7 @@ test('the weekly card retries a failed range query', async () => {
   await pressControl('tab', 'Activity');
   countSteps.mockResolvedValue(7340);
 
-  await pressButton('Your steps didn’t update');
+  await pressButton(/^Your steps didn’t update/);
 
   expect(screen.getByText('7,340 a day over 6 full days')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Steps by day: Sun 7,340;.* Sat 7,340$/)).toBeOnTheScreen();

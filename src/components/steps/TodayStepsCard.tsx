@@ -25,7 +25,7 @@ function CardButton({ title, accessibilityLabel, onPress, children }: CardButton
   return (
     <PressableScale aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
       <Card style={styles.card}>
-        <Text variant="caption" color="onSurfaceVariant">
+        <Text variant="caption" color="onSurfaceVariant" style={styles.title}>
           {title}
         </Text>
         {children}
@@ -74,7 +74,11 @@ export function TodayStepsCard({ date }: { date: LocalDate }): ReactNode {
       accessibilityLabel={`${title}: ${record ? formatNumber(record.steps) : 'no count'}`}
       onPress={openActivityTab}
     >
-      {record ? <AnimatedFigure value={record.steps} /> : <Figure value="–" />}
+      {record ? (
+        <AnimatedFigure value={record.steps} />
+      ) : (
+        <Figure value="–" unit={week && 'no count'} />
+      )}
       {week && <StepSparkline week={week} />}
     </CardButton>
   );
@@ -83,6 +87,7 @@ export function TodayStepsCard({ date }: { date: LocalDate }): ReactNode {
 const styles = StyleSheet.create({
   button: { flex: 1 },
   card: { flexGrow: 1 },
+  title: { marginBottom: 8 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: 'auto', paddingTop: 4 },
   linkText: { flexShrink: 1 },
 });

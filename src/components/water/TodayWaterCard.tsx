@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { calculateFraction } from '../../domain/numbers/arithmetic';
 import { convertFromMetric } from '../../domain/units/units';
@@ -19,8 +19,12 @@ import { QueryView } from '../ui/QueryView';
 import { WaterTile } from './WaterTile';
 import { WaterTotal } from './WaterTotal';
 
+/** Below this window width the tile is left out, so that a four-digit total fits on one line. */
+const MIN_TILE_WINDOW_WIDTH = 360;
+
 function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number }): ReactNode {
   const navigation = useStackNavigation();
+  const { width } = useWindowDimensions();
   const today = useToday();
   const profile = useProfile();
   const { volume } = useDisplayUnits();
@@ -42,7 +46,9 @@ function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number 
         onPress={openLog}
         style={styles.summary}
       >
-        <WaterTile icon={isWaterGoalReached(totalMl, profile) ? 'checkmark-circle' : 'water'} />
+        {width >= MIN_TILE_WINDOW_WIDTH && (
+          <WaterTile icon={isWaterGoalReached(totalMl, profile) ? 'checkmark-circle' : 'water'} />
+        )}
         <View style={styles.progress}>
           <WaterTotal totalMl={totalMl} />
           <ProgressBar color="water" fraction={calculateFraction(totalMl, profile.waterGoalMl)} />
