@@ -6,6 +6,7 @@ async function saveGoal(page: Page, goalText: string) {
   await tapButton(page, 'Edit water goal');
   await fillField(page, 'Daily goal', goalText);
   await tapButton(page, 'Save goal');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 async function pickEndHour(page: Page, hourLabel: string) {
@@ -45,20 +46,24 @@ test('water and reminder screens on first use', async ({ page }) => {
   await tapButton(page, 'Reminders');
   await captureScreen(page, 'water-reminders-1-off');
   await page.getByRole('switch').tap();
+  await page.getByText(/, next at /).waitFor();
   await captureScreen(page, 'water-reminders-2-on');
   await tapButton(page, /^End time/);
   await captureScreen(page, 'water-reminders-3-time-picker');
   await tapButton(page, 'Close');
   await pickEndHour(page, '09');
+  await scrollToEnd(page);
   await captureScreen(page, 'water-reminders-4-equal-times');
   await pickEndHour(page, '02');
   await tapRadio(page, '30 min');
+  await page.getByText(/^35 reminders/).waitFor();
   await captureScreen(page, 'water-reminders-5-overnight');
   await tapButton(page, 'Back');
   await saveGoal(page, '2000');
   await tapButton(page, 'Custom amount');
   await fillField(page, 'Amount', '2000');
   await tapButton(page, 'Add water');
+  await page.getByText('Goal reached').waitFor();
   await captureScreen(page, 'water-09-goal-reached');
 });
 
@@ -67,6 +72,7 @@ test('water screens without the notification permission', async ({ page }) => {
   await openTab(page, 'Water');
   await tapButton(page, 'Reminders');
   await page.getByRole('switch').tap();
+  await page.getByRole('switch', { checked: true }).waitFor();
   await captureScreen(page, 'water-reminders-6-denied');
   await tapButton(page, 'Back');
   await captureScreen(page, 'water-10-notifications-off');
@@ -79,6 +85,7 @@ test('water screens in imperial units', async ({ page }) => {
   await openTab(page, 'Today');
   await page.getByLabel(/^Thursday.* 7 January/).tap();
   await tapButton(page, '+8 fl oz of water');
+  await page.getByText(/^8 fl oz added/).waitFor();
   await captureScreen(page, 'water-12-today-card');
   await tapButton(page, /^Water: /);
   await captureScreen(page, 'water-13-past-day');
