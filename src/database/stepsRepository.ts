@@ -25,14 +25,18 @@ export function upsertDailySteps(
   return insertRows(executor, 'dailySteps', STEPS_COLUMNS, records, { conflictColumn: 'date' });
 }
 
-/** Adds `stepCount` to the `live` count of `date`. A `history` record is left unchanged. */
+/**
+ * Adds `stepCount` to the `live` count of `date`. Changes nothing when `date` has a `history`
+ * record, or when all data was just deleted.
+ */
 export async function addLiveSteps(
   executor: SqlExecutor,
   date: LocalDate,
   stepCount: number,
 ): Promise<void> {
   await executor.runStatement(
-    `INSERT INTO dailySteps (date, steps, source) VALUES (?, ?, 'live')
+    `INSERT INTO dailySteps (date, steps, source)
+     SELECT ?, ?, 'live' WHERE EXISTS (SELECT 1 FROM profile)
      ON CONFLICT (date) DO UPDATE SET steps = steps + excluded.steps WHERE source = 'live'`,
     [date, stepCount],
   );

@@ -1,12 +1,12 @@
 import { FakeStepCounter } from '../../../dev/fakes/FakeStepCounter';
-import { createStorageServices, TEST_DATE } from '../../../test/createStorageServices';
+import { createStorageServices, seedProfile, TEST_DATE } from '../../../test/createStorageServices';
 import { setTimeZone } from '../../../test/setTimeZone';
 import { addLiveSteps, selectDailySteps } from '../../database/stepsRepository';
 import { listDates } from '../../domain/dates/localDate';
 import { refreshSteps } from './refreshSteps';
 
-function createFixture(stepCount: number | null) {
-  const storageServices = createStorageServices();
+async function createFixture(stepCount: number | null) {
+  const storageServices = await seedProfile(createStorageServices());
   const stepCounter = new FakeStepCounter(storageServices.clock, 'granted');
   return {
     services: { ...storageServices, stepCounter },
@@ -16,7 +16,7 @@ function createFixture(stepCount: number | null) {
 }
 
 test('stores the last 7 days', async () => {
-  const { services, readRecords } = createFixture(5000);
+  const { services, readRecords } = await createFixture(5000);
 
   await refreshSteps(services);
 
@@ -27,7 +27,7 @@ test('stores the last 7 days', async () => {
 
 test('reads a day with a DST change from local midnight to local midnight', async () => {
   setTimeZone('Europe/Berlin');
-  const { services, countSteps } = createFixture(5000);
+  const { services, countSteps } = await createFixture(5000);
   services.clock.setTime('2027-03-29T08:00');
 
   await refreshSteps(services);
@@ -39,7 +39,7 @@ test('reads a day with a DST change from local midnight to local midnight', asyn
 });
 
 test('reports a failed range query and stores no zero', async () => {
-  const { services, readRecords } = createFixture(null);
+  const { services, readRecords } = await createFixture(null);
 
   const status = await refreshSteps(services);
 
@@ -48,7 +48,7 @@ test('reports a failed range query and stores no zero', async () => {
 });
 
 test.each([null, 0, 1200])('a reading of %s keeps a higher stored count', async (stepCount) => {
-  const { services, countSteps, readRecords } = createFixture(5000);
+  const { services, countSteps, readRecords } = await createFixture(5000);
   await refreshSteps(services);
   countSteps.mockResolvedValue(stepCount);
 
@@ -58,7 +58,7 @@ test.each([null, 0, 1200])('a reading of %s keeps a higher stored count', async 
 });
 
 test('stores a reading of 0 only for today', async () => {
-  const { services, readRecords } = createFixture(0);
+  const { services, readRecords } = await createFixture(0);
 
   await refreshSteps(services);
 
@@ -66,7 +66,7 @@ test('stores a reading of 0 only for today', async () => {
 });
 
 test('a whole day replaces a live count', async () => {
-  const { services, readRecords } = createFixture(5000);
+  const { services, readRecords } = await createFixture(5000);
   await addLiveSteps(services.database, TEST_DATE, 40);
 
   await refreshSteps(services);
@@ -75,10 +75,20 @@ test('a whole day replaces a live count', async () => {
 });
 
 test('live steps are not added to a whole day', async () => {
-  const { services, readRecords } = createFixture(5000);
+  const { services, readRecords } = await createFixture(5000);
   await refreshSteps(services);
 
   await addLiveSteps(services.database, TEST_DATE, 40);
 
   expect(await readRecords()).toContainEqual({ date: TEST_DATE, steps: 5000, source: 'history' });
+});
+
+test('neither source stores a count once the profile is deleted', async () => {
+  const { services, readRecords } = await createFixture(5000);
+  await services.database.runStatement('DELETE FROM profile');
+
+  await refreshSteps(services);
+  await addLiveSteps(services.database, TEST_DATE, 40);
+
+  expect(await readRecords()).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { selectProfile } from '../../database/profileRepository';
 import { selectDailySteps, upsertDailySteps } from '../../database/stepsRepository';
 import {
   addDays,
@@ -41,6 +42,8 @@ export async function refreshSteps(services: StepServices): Promise<StepStatus> 
   }
 
   await database.runTransaction(async (transaction) => {
+    // All data can be deleted while the counter is being read.
+    if ((await selectProfile(transaction)) === null) return;
     const storedRecords = await selectDailySteps(transaction, startDate, today);
     const recordsByDate = new Map(storedRecords.map((record) => [record.date, record]));
     await upsertDailySteps(
