@@ -10,9 +10,11 @@ import type { SeedContext } from './seedContext';
 const DIET_DAY_COUNT = 90;
 const DAILY_LOSS_KG = 0.35 / DAYS_PER_WEEK;
 const MISSED_DAY_PROBABILITY = 0.12;
-const NOISE_DEVIATION_KG = 0.26;
+const NOISE_DEVIATION_KG = 0.24;
 /** Retained water persists for days, so each day keeps part of the previous day's noise. */
-const NOISE_AUTOCORRELATION = 0.4;
+const NOISE_AUTOCORRELATION = 0.15;
+/** The newest entries update the targets on their own dates, as they do in daily use. */
+const SYNCED_ENTRY_COUNT = 14;
 /** Whole half-cycles, so that every wave is 0 on the day on which the diet starts. */
 const WAVES = [
   { amplitudeKg: 4.5, halfCycleCount: 1 },
@@ -46,6 +48,9 @@ export async function seedWeights(context: SeedContext): Promise<void> {
     entries.push({ id: generateId(), date, weightKg });
   }
 
-  await upsertWeightEntries(transaction, entries);
-  await syncCurrentWeight(transaction, today);
+  await upsertWeightEntries(transaction, entries.slice(0, -SYNCED_ENTRY_COUNT));
+  for (const entry of entries.slice(-SYNCED_ENTRY_COUNT)) {
+    await upsertWeightEntries(transaction, [entry]);
+    await syncCurrentWeight(transaction, entry.date);
+  }
 }

@@ -31,7 +31,6 @@ function scrollToHeading(page: Page, name: string) {
 
 test('weight: progress, form and history', async ({ page }) => {
   await openScenario(page, 'three_months');
-  await captureScreen(page, 'weight-a0-today');
   await openTab(page, 'Progress');
   await captureScreen(page, 'weight-a1-progress');
   await tapRadio(page, '90 days');
@@ -43,10 +42,10 @@ test('weight: progress, form and history', async ({ page }) => {
   await scrollToEnd(page);
   await captureScreen(page, 'weight-a4-recent');
   await tapButton(page, 'History');
-  await swipeLeft(page.getByRole('button', { name: /^Yesterday/ }));
+  await swipeLeft(page.getByRole('button', { name: /kg, Yesterday/ }));
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureScreen(page, 'weight-a5-history');
-  await tapButton(page, 'Undo');
-  await tapButton(page, /^Today, /);
+  await tapButton(page, /kg, Today/);
   await captureScreen(page, 'weight-a6-edit');
   await tapButton(page, /^Date/);
   await captureScreen(page, 'weight-a7-calendar');
@@ -62,22 +61,27 @@ test('weight: first days, questions and the goal', async ({ page }) => {
   await captureScreen(page, 'weight-b2-field-error');
   await fillField(page, 'Weight', '70.6');
   await tapButton(page, 'Save');
+  await page.getByText('Replace this weigh-in?').waitFor();
   await captureScreen(page, 'weight-b3-replace');
   await tapButton(page, 'Cancel');
   await tapButton(page, /^Date/);
   await page.getByRole('checkbox', { name: / 3 January/ }).tap();
   await tapButton(page, 'Save');
+  await page.getByText(/kg saved/).waitFor();
   await captureScreen(page, 'weight-b4-two-entries');
   await scrollToHeading(page, 'Calories');
   await captureScreen(page, 'weight-b5-missing-figures');
   await tapButton(page, 'Add weight');
   await fillField(page, 'Weight', '61.9');
   await tapButton(page, 'Save');
+  await page.getByText('Is 61.9 kg right?').waitFor();
   await captureScreen(page, 'weight-b6-large-change');
   await tapButton(page, 'Yes, save it');
   await tapButton(page, 'Replace');
+  await page.getByText(/^61.9 kg saved/).waitFor();
   await captureScreen(page, 'weight-b7-goal-reached');
   await tapButton(page, 'Maintain 61.9 kg');
+  await page.getByText(/^Your goal is now/).waitFor();
   await captureScreen(page, 'weight-b8-maintaining');
 });
 
@@ -103,6 +107,7 @@ test('weight: import', async ({ page }) => {
   await page.getByRole('switch').tap();
   await captureScreen(page, 'weight-c7-import-conflicts');
   await tapButton(page, 'Import 14 weigh-ins');
+  await page.getByText('14 weigh-ins imported').waitFor();
   await captureScreen(page, 'weight-c8-import-result');
   await tapButton(page, 'See my progress');
   await captureScreen(page, 'weight-d1-weekly-entries');
@@ -111,15 +116,16 @@ test('weight: import', async ({ page }) => {
 test('weight: no entries and only old entries', async ({ page }) => {
   await openScenario(page, 'empty_day');
   await openTab(page, 'Progress');
-  await tapButton(page, /^Today, /);
+  await tapButton(page, /kg, Today/);
   await tapButton(page, 'Delete weigh-in');
+  await page.getByText(/deleted$/).waitFor();
+  await page.getByRole('button', { name: 'Add a weigh-in' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'weight-d2-no-entries');
   await tapButton(page, /^Import weight history/);
   await chooseCsvFile(page, ['Date,Weight (kg)', ...createWeeklyRows('2026-10-20')]);
   await tapButton(page, 'Import 14 weigh-ins');
   await tapButton(page, 'See my progress');
   await tapRadio(page, '30 days');
-  await page.getByRole('group', { name: /^Last weigh-in/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'weight-d3-old-entries');
 });
 

@@ -24,7 +24,7 @@ export function useSaveWeight(editedEntry: WeightEntry | undefined): SaveWeight 
     const comparison = draft.weightKg > reference.weightKg ? 'more' : 'less';
     return requestConfirmation({
       title: `Is ${formatWeight(draft.weightKg)} right?`,
-      message: `That’s ${changeText} ${comparison} than your ${formatWeight(reference.weightKg)} on ${formatShortDate(reference.date)}.`,
+      message: `On ${formatShortDate(reference.date)} you logged ${formatWeight(reference.weightKg)}, and this is ${changeText} ${comparison}.`,
       confirmLabel: 'Yes, save it',
       cancelLabel: 'Change it',
     });
@@ -32,8 +32,8 @@ export function useSaveWeight(editedEntry: WeightEntry | undefined): SaveWeight 
 
   function confirmReplacement(draft: WeightReading, stored: WeightReading): Promise<boolean> {
     return requestConfirmation({
-      title: `Replace your weight for ${formatShortDate(draft.date)}?`,
-      message: `You already logged ${formatWeight(stored.weightKg)}. It will become ${formatWeight(draft.weightKg)}.`,
+      title: 'Replace this weigh-in?',
+      message: `You already logged ${formatWeight(stored.weightKg)} for ${formatShortDate(draft.date)}. It will become ${formatWeight(draft.weightKg)}.`,
       confirmLabel: 'Replace',
     });
   }

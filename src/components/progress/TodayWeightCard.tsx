@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { convertFromMetric } from '../../domain/units/units';
 import { calculateBmi, classifyBmi } from '../../domain/weight/bmi';
 import type { WeightEntry } from '../../domain/weight/weightEntry';
-import { useDisplayUnits, useProfile } from '../../hooks/profile';
+import { useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenProgress } from '../../hooks/useOpenProgress';
+import { useWeightFormatter } from '../../hooks/useWeightFormatter';
 import { useLatestWeightEntry } from '../../hooks/weights';
 import { useStackNavigation } from '../../navigation/stack';
 import { SPACING } from '../../theme/metrics';
@@ -20,14 +21,11 @@ const CARD_HEIGHT = 104;
 
 function LatestWeight({ entry }: { entry: WeightEntry }): ReactNode {
   const { formatNumber } = useFormatter();
-  const unit = useDisplayUnits().weight;
+  const { unit, formatWeightValue } = useWeightFormatter();
   const bmi = calculateBmi(entry.weightKg, useProfile().heightCm);
   return (
     <View>
-      <Figure
-        value={formatNumber(convertFromMetric(entry.weightKg, unit), unit.decimalCount)}
-        unit={unit.symbol}
-      />
+      <Figure value={formatWeightValue(entry.weightKg)} unit={unit.symbol} />
       <Text variant="caption" color="onSurfaceVariant">
         {`BMI ${formatNumber(bmi, 1)} · ${BMI_LABELS[classifyBmi(bmi)]}`}
       </Text>
@@ -38,6 +36,7 @@ function LatestWeight({ entry }: { entry: WeightEntry }): ReactNode {
 /** Today's half-width card. It opens Progress, and its plus button opens Add weight. */
 export function TodayWeightCard(): ReactNode {
   const navigation = useStackNavigation();
+  const openProgress = useOpenProgress();
   const latestQuery = useLatestWeightEntry();
   return (
     <View style={styles.container}>
@@ -46,7 +45,7 @@ export function TodayWeightCard(): ReactNode {
           <Card variant="list" style={styles.card}>
             <PressableScale
               accessibilityHint="Opens Progress"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Progress' })}
+              onPress={openProgress}
               style={styles.content}
             >
               <Text variant="caption" color="onSurfaceVariant">

@@ -4,7 +4,7 @@ import { getPeriodStartDate, type ChartPeriod } from '../../domain/weight/chart/
 import { calculateTrendDay, type TrendDay } from '../../domain/weight/movingAverage';
 import { useWeightFormatter } from '../../hooks/useWeightFormatter';
 import { useWeightSeries } from '../../hooks/weights';
-import { setChartPeriod, useChartPeriodStore } from '../../stores/chartPeriodStore';
+import { setChartPeriod, useProgressStore } from '../../stores/progressStore';
 import { SPACING } from '../../theme/metrics';
 import type { WeightOverview } from '../../usecases/weight/readWeightOverview';
 import { Card } from '../ui/Card';
@@ -26,7 +26,7 @@ export function TrendCard({ overview }: { overview: WeightOverview }): ReactNode
   const { endDate, firstEntry, latestEntry, trendEntries, rate } = overview;
   const { formatReadingCount, formatShortDate } = useWeightFormatter();
   const [selectedDay, setSelectedDay] = useState<TrendDay | null>(null);
-  const period = useChartPeriodStore((state) => state.period);
+  const period = useProgressStore((state) => state.period);
   const startDate = getPeriodStartDate(period, firstEntry.date, endDate);
   const seriesQuery = useWeightSeries({ startDate, endDate });
 

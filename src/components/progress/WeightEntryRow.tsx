@@ -28,14 +28,14 @@ export function WeightEntryRow({ entry, previousEntry }: WeightEntryRowProps): R
   const changeKg = previousEntry
     ? calculateDisplayedChangeKg(previousEntry.weightKg, entry.weightKg, unit)
     : null;
-  const changeText = changeKg === null ? '' : `, change ${formatChangeValue(changeKg)}`;
+  const changeText = changeKg === null ? '' : `, ${formatChangeValue(changeKg)} ${unit.symbol}`;
 
   return (
     <SwipeToDelete key={entry.id} onDelete={() => deleteEntry(entry)}>
       {(actionProps) => (
         <PressableScale
           {...actionProps}
-          aria-label={`${dateText}, ${weightText}${changeText}`}
+          aria-label={`${weightText}, ${dateText}${changeText}`}
           accessibilityHint="Edits this weigh-in"
           onPress={() => navigation.navigate('EditWeight', { entry })}
           style={styles.row}

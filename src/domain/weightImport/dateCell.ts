@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { toLocalDate, type LocalDate } from '../dates/localDate';
 import { parseCalendarDate, type DateOrder, type DatesByOrder } from './calendarDate';
 
@@ -7,6 +8,8 @@ const TIME_PATTERN =
 const UTC_PATTERN = /^(Z|UTC)$/i;
 const UNIX_TIME_PATTERN = /^\d{10}(\d{3})?$/;
 const UNIX_MILLISECONDS_DIGIT_COUNT = 13;
+const SERIAL_DAY_PATTERN = /^\d{5}([.,]\d+)?$/;
+const UNIX_EPOCH_SERIAL_DAY = 25_569;
 
 export interface DateCell {
   dates: DatesByOrder;
@@ -29,13 +32,21 @@ function parseTime(text: string): Omit<DateCell, 'dates'> | null {
   return { timeOfDayMs, isUtc: UTC_PATTERN.test(timeZone) };
 }
 
-function convertUnixTimeToIso(text: string): string {
-  return new Date(Number(text.padEnd(UNIX_MILLISECONDS_DIGIT_COUNT, '0'))).toISOString();
+/** Rewrites a Unix time or a spreadsheet's serial day number as ISO 8601. Other text is unchanged. */
+function expandNumericDate(text: string): string {
+  if (UNIX_TIME_PATTERN.test(text)) {
+    return new Date(Number(text.padEnd(UNIX_MILLISECONDS_DIGIT_COUNT, '0'))).toISOString();
+  }
+  if (SERIAL_DAY_PATTERN.test(text)) {
+    const dayIndex = Number(text.replace(',', '.')) - UNIX_EPOCH_SERIAL_DAY;
+    return new Date(dayIndex * millisecondsInDay).toISOString().replace('Z', '');
+  }
+  return text;
 }
 
 /** Parses a date with an optional time. `timeText` is the cell of a time column, or empty. */
 export function parseDateCell(dateText: string, timeText: string): DateCell {
-  const text = UNIX_TIME_PATTERN.test(dateText) ? convertUnixTimeToIso(dateText) : dateText;
+  const text = expandNumericDate(dateText);
   const time = parseTime(timeText) ?? parseTime(text) ?? { timeOfDayMs: 0, isUtc: false };
   return { dates: parseCalendarDate(text.replace(TIME_PATTERN, '').trim()), ...time };
 }

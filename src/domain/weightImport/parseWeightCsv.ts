@@ -8,8 +8,6 @@ import { parseWeightRow, type WeightRow } from './weightRow';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A line such as `#Units: kg` above the header. */
 const UNIT_DECLARATION_PATTERN = /\bunits?\W+([a-z]+)/i;
-/** What a UTF-8 decoder yields for UTF-16 text, legacy code pages and binary files. */
-const UNDECODABLE_PATTERN = /[\0\uFFFD]/;
 
 export type ParsedCsv = { rows: WeightRow[] } | { refusal: FileRefusal };
 
@@ -27,12 +25,12 @@ function findDeclaredUnit(cells: readonly string[]): string | null {
 
 /** Reads the rows of every table in `fileText` that has a date column and a weight column. */
 export async function parseWeightCsv(fileText: string): Promise<ParsedCsv> {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.normalize('NFKC').replace(/\r\n?/g, '\n');
   if (text.trim() === '') return { refusal: { cause: 'noRows' } };
+  // UTF-16 text and binary files contain NUL when they are decoded as UTF-8.
+  if (text.includes('\0')) return { refusal: { cause: 'notUtf8' } };
   const delimiter = findDelimiter(text);
-  if (delimiter === undefined) {
-    return { refusal: { cause: UNDECODABLE_PATTERN.test(text) ? 'notUtf8' : 'noHeader' } };
-  }
+  if (delimiter === undefined) return { refusal: { cause: 'noHeader' } };
 
   const rows: WeightRow[] = [];
   let layout: ColumnLayout | null = null;

@@ -18,13 +18,16 @@ import { isGoalReached } from '../../domain/weight/goalProgress';
 import { useProfile } from '../../hooks/profile';
 import { useWeightOverview } from '../../hooks/weights';
 import { useStackNavigation } from '../../navigation/stack';
+import { useProgressStore } from '../../stores/progressStore';
 import type { WeightOverview } from '../../usecases/weight/readWeightOverview';
 
 const WEIGHT_CARDS_HEIGHT = 900;
 
 function WeightCards({ overview }: { overview: WeightOverview }): ReactNode {
+  const profile = useProfile();
   return (
     <>
+      {isGoalReached(profile) && <GoalReachedCard />}
       <TrendCard overview={overview} />
       <GoalCard overview={overview} />
       <BmiCard />
@@ -37,11 +40,10 @@ function WeightCards({ overview }: { overview: WeightOverview }): ReactNode {
 export function ProgressScreen(): ReactNode {
   const navigation = useStackNavigation();
   const overviewQuery = useWeightOverview();
-  const hasReachedGoal = isGoalReached(useProfile());
+  const scrollViewKey = useProgressStore((state) => state.scrollViewKey);
   return (
     <TabScreen
-      // Remounting scrolls to the top, where the celebration appears.
-      key={String(hasReachedGoal)}
+      key={scrollViewKey}
       title="Progress"
       actions={
         <Button
@@ -52,7 +54,6 @@ export function ProgressScreen(): ReactNode {
         />
       }
     >
-      {hasReachedGoal && overviewQuery.data && <GoalReachedCard />}
       <QueryView query={overviewQuery} skeletonHeight={WEIGHT_CARDS_HEIGHT}>
         {(overview) => (overview ? <WeightCards overview={overview} /> : <NoWeightsCard />)}
       </QueryView>

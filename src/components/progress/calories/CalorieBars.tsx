@@ -4,6 +4,7 @@ import { calculateBudgetKcal, type DaySummary } from '../../../domain/nutrition/
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { createThemedStyles } from '../../../theme/useTheme';
+import { ChartBar } from '../../charts/ChartBar';
 import { AxisLabel } from '../chart/AxisLabel';
 
 const PLOT_HEIGHT = 96;
@@ -37,7 +38,13 @@ export function CalorieBars({ summaries }: { summaries: readonly DaySummary[] })
         <View key={day.date} style={styles.column}>
           <View style={styles.plot}>
             <View style={styles.track}>
-              <View style={[styles.bar, { height: day.eaten.kcal * heightPerKcal }]} />
+              {day.eatenEntryCount > 0 && (
+                <ChartBar
+                  height={day.eaten.kcal * heightPerKcal}
+                  color="calories"
+                  borderRadius={0}
+                />
+              )}
             </View>
             {day.date <= today && (
               <View style={[styles.target, { bottom: calculateBudgetKcal(day) * heightPerKcal }]} />
@@ -66,7 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceVariant,
   },
-  bar: { backgroundColor: colors.calories },
   target: {
     position: 'absolute',
     left: -2,

@@ -8,6 +8,8 @@ import { AxisLabel } from './AxisLabel';
 
 export const WEIGHT_AXIS_WIDTH = 30;
 export const DATE_AXIS_HEIGHT = 20;
+/** Keeps the label of a tick at the left edge inside the card. */
+const MIN_DATE_LABEL_X = 20;
 
 /** The labels to the right of and below the plot. They are native text, in the app's font. */
 export function ChartAxes({ geometry }: { geometry: ChartGeometry }): ReactNode {
@@ -22,7 +24,11 @@ export function ChartAxes({ geometry }: { geometry: ChartGeometry }): ReactNode 
         </AxisLabel>
       ))}
       {dateTicks.map(({ date, x }) => (
-        <AxisLabel key={date} align="center" style={[styles.dateLabel, { left: x }]}>
+        <AxisLabel
+          key={date}
+          align="center"
+          style={[styles.dateLabel, { left: Math.max(x, MIN_DATE_LABEL_X) }]}
+        >
           {dateTickStyle === 'year' ? getYear(date) : formatDate(date, dateTickStyle)}
         </AxisLabel>
       ))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { listTrendSegments } from '../../../domain/weight/chart/trendSegments';
 import type { TrendDay } from '../../../domain/weight/movingAverage';
 import type { WeightSeries } from '../../../hooks/weights';
-import { setChartPeriod } from '../../../stores/chartPeriodStore';
+import { setChartPeriod } from '../../../stores/progressStore';
 import { EmptyState } from '../../ui/EmptyState';
 import { CHART_HEIGHT, WeightChart } from './WeightChart';
 

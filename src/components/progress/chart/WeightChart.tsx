@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createChartGeometry } from '../../../domain/weight/chart/chartGeometry';
+import { hasReading } from '../../../domain/weight/chart/trendSegments';
 import type { DateRange, TrendDay } from '../../../domain/weight/movingAverage';
 import { useProfile } from '../../../hooks/profile';
 import { useWeightFormatter } from '../../../hooks/useWeightFormatter';
@@ -8,9 +9,10 @@ import { Legend, type LegendItem } from '../Legend';
 import { ChartAxes, DATE_AXIS_HEIGHT, WEIGHT_AXIS_WIDTH } from './ChartAxes';
 import { ChartCursor } from './ChartCursor';
 import { ChartPlot, READING_OPACITY } from './ChartPlot';
+import { SingleReadingHint } from './SingleReadingHint';
 import { useChartSummary } from './useChartSummary';
 
-const PLOT_HEIGHT = 176;
+const PLOT_HEIGHT = 188;
 const LEGEND_HEIGHT = 24;
 export const CHART_HEIGHT = PLOT_HEIGHT + DATE_AXIS_HEIGHT + LEGEND_HEIGHT;
 
@@ -31,7 +33,8 @@ interface WeightChartProps {
 export function WeightChart({ segments, range, onSelectDay }: WeightChartProps): ReactNode {
   const { unit } = useWeightFormatter();
   const goalKg = useProfile().goalWeightKg;
-  const summary = useChartSummary(segments, range);
+  const readingCount = segments.flat().filter(hasReading).length;
+  const summary = useChartSummary(segments, range, readingCount);
   const [width, setWidth] = useState(0);
   const geometry =
     width > 0
@@ -52,6 +55,7 @@ export function WeightChart({ segments, range, onSelectDay }: WeightChartProps):
           <>
             <ChartPlot geometry={geometry} />
             <ChartAxes geometry={geometry} />
+            {readingCount === 1 && <SingleReadingHint />}
             <ChartCursor geometry={geometry} onSelectDay={onSelectDay} />
           </>
         )}

@@ -9,6 +9,7 @@ import { createWeightFieldSchema, type WeightEntry } from '../../../domain/weigh
 import { useProfile } from '../../../hooks/profile';
 import { useDeleteWeightWithUndo } from '../../../hooks/useDeleteWeightWithUndo';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useOpenProgress } from '../../../hooks/useOpenProgress';
 import { useSaveWeight } from '../../../hooks/useSaveWeight';
 import { useToday } from '../../../hooks/useToday';
 import { useWeightFormatter } from '../../../hooks/useWeightFormatter';
@@ -30,6 +31,7 @@ interface WeightFormProps {
 /** The screen that adds a weight, or edits `editedEntry`. */
 export function WeightForm({ title, editedEntry }: WeightFormProps): ReactNode {
   const navigation = useStackNavigation();
+  const openProgress = useOpenProgress();
   const today = useToday();
   const { currentWeightKg } = useProfile();
   const { unit, formatWeightValue } = useWeightFormatter();
@@ -59,7 +61,7 @@ export function WeightForm({ title, editedEntry }: WeightFormProps): ReactNode {
     const outcome = await saveWeight({ date, weightKg: weight }, listOtherEntries(data));
     if (outcome === null) return;
     disableGuard();
-    if (outcome.hasJustReachedGoal) navigation.popTo('Tabs', { screen: 'Progress' });
+    if (outcome.hasJustReachedGoal) openProgress();
     else navigation.goBack();
   });
 

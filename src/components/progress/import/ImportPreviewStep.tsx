@@ -4,6 +4,7 @@ import type { FileFormat } from '../../../domain/weightImport/fileFormat';
 import {
   createImportPlan,
   selectImportReadings,
+  type ImportPlan,
   type ImportSelection,
 } from '../../../domain/weightImport/importPlan';
 import { resolveRows } from '../../../domain/weightImport/resolveRows';
@@ -38,12 +39,15 @@ export function ImportPreviewStep(props: ImportPreviewStepProps): ReactNode {
   const [shouldReplace, setShouldReplace] = useState(false);
   const [{ readings, skippedRows }] = useState(() => resolveRows(file.rows, format, today));
   const storedQuery = useWeightSeries({ startDate: readings[0]?.date ?? today, endDate: today });
-  const plan = createImportPlan(readings, storedQuery.data?.entries ?? [], unit);
+  // The write refreshes `storedQuery`, so the confirmed plan stays on screen until it finishes.
+  const [confirmedPlan, setConfirmedPlan] = useState<ImportPlan | null>(null);
+  const plan = confirmedPlan ?? createImportPlan(readings, storedQuery.data?.entries ?? [], unit);
   const selection = selectImportReadings(plan, shouldReplace);
 
   async function importSelection(confirmedSelection: ImportSelection): Promise<void> {
+    setConfirmedPlan(plan);
     const result = await changeWeights({ savedReadings: confirmedSelection.readings });
-    if (!result.isSuccess) return;
+    if (!result.isSuccess) return setConfirmedPlan(null);
     haptics.playEffect('success');
     onImported(confirmedSelection);
   }
@@ -51,6 +55,7 @@ export function ImportPreviewStep(props: ImportPreviewStepProps): ReactNode {
   const footerButton = selection ? (
     <Button
       label={`Import ${formatReadingCount(selection.readings.length)}`}
+      isLoading={confirmedPlan !== null}
       onPress={() => importSelection(selection)}
     />
   ) : (

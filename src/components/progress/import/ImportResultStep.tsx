@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { calculateTrendDay, type TrendDay } from '../../../domain/weight/movingAverage';
 import type { ImportSelection } from '../../../domain/weightImport/importPlan';
+import { useOpenProgress } from '../../../hooks/useOpenProgress';
 import { useWeightFormatter } from '../../../hooks/useWeightFormatter';
 import { useChangeWeights, useWeightSeries, type WeightSeries } from '../../../hooks/weights';
-import { useStackNavigation } from '../../../navigation/stack';
-import { setChartPeriod } from '../../../stores/chartPeriodStore';
+import { setChartPeriod } from '../../../stores/progressStore';
 import { showToast } from '../../../stores/toastStore';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -42,14 +42,14 @@ function ImportedTrendCard({ series }: { series: WeightSeries }): ReactNode {
 }
 
 export function ImportResultStep({ selection, onUndone }: ImportResultStepProps): ReactNode {
-  const navigation = useStackNavigation();
+  const openProgress = useOpenProgress();
   const { formatReadingCount } = useWeightFormatter();
   const changeWeights = useChangeWeights();
   const seriesQuery = useWeightSeries(selection.range);
 
   function showProgress(): void {
     setChartPeriod('all');
-    navigation.popTo('Tabs', { screen: 'Progress' });
+    openProgress();
   }
 
   async function undoImport(): Promise<void> {

@@ -7,6 +7,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { ListCardItem } from '../../ui/ListCardItem';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { ImportRow, type ImportItem } from './ImportRow';
 
 interface ImportRowListProps {
@@ -27,6 +28,10 @@ export function ImportRowList(props: ImportRowListProps): ReactNode {
     { label: 'different', items: plan.conflicts },
     { label: 'skipped', items: skippedRows },
   ].filter((group) => group.items.length > 0);
+  const groupOptions = groups.map((group, index) => ({
+    value: index,
+    label: `${formatNumber(group.items.length)} ${group.label}`,
+  }));
   const items: readonly ImportItem[] = groups[groupIndex]?.items ?? [];
 
   return (
@@ -35,15 +40,16 @@ export function ImportRowList(props: ImportRowListProps): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          <ChipGroup
-            accessibilityLabel="Rows to show"
-            options={groups.map((group, index) => ({
-              value: index,
-              label: `${formatNumber(group.items.length)} ${group.label}`,
-            }))}
-            value={groupIndex}
-            onChange={setGroupIndex}
-          />
+          {groupOptions.length > 1 ? (
+            <ChipGroup
+              accessibilityLabel="Rows to show"
+              options={groupOptions}
+              value={groupIndex}
+              onChange={setGroupIndex}
+            />
+          ) : (
+            groupOptions[0] && <SectionHeader title={groupOptions[0].label} />
+          )}
         </View>
       }
       renderItem={({ item, index }) => (

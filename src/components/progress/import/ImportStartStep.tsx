@@ -1,17 +1,19 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { FileRefusal } from '../../../domain/weightImport/fileRefusal';
 import { useServices } from '../../../hooks/useServices';
 import { pickWeightFile, type WeightFile } from '../../../usecases/weight/pickWeightFile';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import type { IconName } from '../../ui/Icon';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
+import { ImportIllustration } from './ImportIllustration';
 import { formatRefusal, IMPORT_TITLE } from './importText';
 
 const INSTRUCTIONS: { icon: IconName; title: string; subtitle: string }[] = [
@@ -60,12 +62,15 @@ export function ImportStartStep(props: { onFileRead: (file: WeightFile) => void 
           message={formatRefusal(refusal)}
         />
       )}
-      <Card variant="main">
-        <EmptyState
-          icon="analytics-outline"
-          title="Bring your history with you"
-          message="Add past weigh-ins from a smart scale, another app or your own spreadsheet. The file stays on your phone."
-        />
+      <Card variant="main" style={styles.introduction}>
+        <ImportIllustration />
+        <Text variant="figure" align="center">
+          Bring your history with you
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          Add past weigh-ins from a smart scale, another app or your own spreadsheet. The file stays
+          on your phone.
+        </Text>
       </Card>
       <SectionHeader title="How it works" />
       <ListCard>
@@ -76,3 +81,7 @@ export function ImportStartStep(props: { onFileRead: (file: WeightFile) => void 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: 6 },
+});

@@ -40,7 +40,7 @@ export function ImportSummary(props: ImportSummaryProps): ReactNode {
         {plan.conflicts.length > 0 && (
           <SwitchRow
             title="Replace my weigh-ins"
-            subtitle={`The file differs from ${formatReadingCount(plan.conflicts.length)} you already have`}
+            subtitle={`The file differs on ${formatReadingCount(plan.conflicts.length)}`}
             value={shouldReplace}
             onChange={onChangeShouldReplace}
           />

@@ -2,7 +2,7 @@ import { toDayIndex } from '../../dates/localDate';
 import { calculateMovingAverage, type DateRange, type TrendDay } from '../movingAverage';
 import type { WeightReading } from '../weightEntry';
 
-function hasReading(day: TrendDay): boolean {
+export function hasReading(day: TrendDay): boolean {
   return day.weightKg !== null;
 }
 
