@@ -8,7 +8,7 @@ import { createEntry } from '../sampleEntries';
 
 async function renderWeeklyCalories(dates: readonly string[], kcal: number) {
   const services = await seedProfile(createTestServices());
-  const entries = dates.map((date) => ({ ...createEntry(), id: date, date, kcal }));
+  const entries = dates.map((date) => createEntry({ date, kcal }));
   await upsertDiaryEntries(services.database, entries);
   await renderApp(services);
   await pressControl('tab', 'Progress');
