@@ -3,7 +3,7 @@ import {
   fillField,
   openScenario,
   openTab,
-  startTouchDrag,
+  swipeLeft,
   tapButton,
   tapRadio,
   test,
@@ -16,26 +16,45 @@ function tapCalendarDate(page: Page, name: RegExp) {
   return page.getByRole('checkbox', { name }).tap();
 }
 
+/** Runs in the page. */
+function multiplyNutrients(factor: number) {
+  return previewServices.database.runStatement(
+    `UPDATE diaryEntry
+     SET kcal = kcal * ?1, proteinG = proteinG * ?1, carbG = carbG * ?1, fatG = fatG * ?1`,
+    [factor],
+  );
+}
+
+/** Runs in the page. */
+function renameBreakfastEntries(foodName: string) {
+  return previewServices.database.runStatement(
+    `UPDATE diaryEntry SET foodName = ? WHERE meal = 'breakfast'`,
+    [foodName],
+  );
+}
+
+async function reloadToday(page: Page) {
+  await page.reload();
+  await page.getByTestId('diary-entry').first().waitFor();
+}
+
 test('Today screens', async ({ page }) => {
   await openScenario(page, 'one_month');
   await captureScreen(page, 'today-1-filled');
   await scrollToEnd(page);
   await captureScreen(page, 'today-2-entries');
   await tapRadio(page, /Thursday/);
+  await page.getByText('Logged yesterday').waitFor();
   await captureScreen(page, 'today-3-another-day');
 
-  await page.evaluate(
-    (foodName) =>
-      previewServices.database.runStatement(
-        `UPDATE diaryEntry SET foodName = ?, kcal = kcal * 15, proteinG = proteinG * 15,
-         carbG = carbG * 15, fatG = fatG * 15`,
-        [foodName],
-      ),
-    LONG_NAME,
-  );
-  await page.reload();
-  await page.getByText('kcal over').waitFor();
+  await page.evaluate(multiplyNutrients, 2.25);
+  await reloadToday(page);
   await captureScreen(page, 'today-4-over-target');
+
+  await page.evaluate(multiplyNutrients, 7);
+  await page.evaluate(renameBreakfastEntries, LONG_NAME);
+  await reloadToday(page);
+  await captureScreen(page, 'today-6-large-numbers');
   await openTab(page, 'Diary');
   await captureScreen(page, 'diary-long-names');
 });
@@ -58,10 +77,9 @@ test('Diary screens', async ({ page }) => {
   await captureScreen(page, 'diary-2-planned');
 
   const firstRow = page.getByTestId('meal-section-breakfast').getByTestId('diary-entry').first();
-  const endTouch = await startTouchDrag(firstRow, { x: -130, y: 0 });
-  await captureScreen(page, 'diary-3-swipe');
-  await endTouch();
+  await swipeLeft(firstRow);
   await captureScreen(page, 'diary-4-undo');
+  await tapButton(page, 'Undo');
 
   await tapButton(page, 'Lunch options');
   await captureScreen(page, 'diary-5-meal-menu');
@@ -73,6 +91,7 @@ test('Diary screens', async ({ page }) => {
   await tapButton(page, 'Calendar');
   await captureScreen(page, 'diary-7-calendar');
   await tapCalendarDate(page, / 13 January/);
+  await page.getByText('Mark lunch eaten').waitFor();
   await captureScreen(page, 'diary-8-future-day');
 
   await tapButton(page, 'Lunch options');

@@ -1,6 +1,8 @@
 import { createStorageServices, seedProfile, TEST_DATE } from '../../test/createStorageServices';
 import { createEntry, SOUP } from '../../test/sampleEntries';
 import type { DiaryEntry } from '../domain/diary/diaryEntry';
+import { createActivity } from '../domain/tracking/activity';
+import { insertActivities } from './activityRepository';
 import { selectDaySummaries } from './daySummaryRepository';
 import { upsertDiaryEntries } from './diaryRepository';
 import { upsertTargets } from './targetsRepository';
@@ -41,4 +43,15 @@ test('selectDaySummaries gives each day the targets in effect on it', async () =
   const summaries = await selectDaySummaries(database, TEST_DATE, 3);
 
   expect(summaries.map(({ targets }) => targets.kcal)).toEqual([1647, 2000, 2000]);
+});
+
+test('selectDaySummaries counts the kcal of saved activities only', async () => {
+  const database = await createDatabaseWith([]);
+  const run = createActivity('run', 'run', Date.parse(`${TEST_DATE}T07:00`));
+  await insertActivities(database, [
+    { ...run, id: 'saved', state: 'saved', kcal: 213.6 },
+    { ...run, id: 'unsaved', state: 'finished', kcal: 100 },
+  ]);
+
+  expect(await selectDaySummaries(database, TEST_DATE, 1)).toMatchObject([{ exerciseKcal: 214 }]);
 });

@@ -2,6 +2,7 @@ import { addDays, listDates, type LocalDate } from '../domain/dates/localDate';
 import { filterByStatus, type DiaryEntry } from '../domain/diary/diaryEntry';
 import type { DaySummary } from '../domain/nutrition/daySummary';
 import { sumNutrients, type Nutrients } from '../domain/nutrition/nutrients';
+import type { DailyTargets } from '../domain/nutrition/targets';
 import type { SqlExecutor } from './sqlConnection';
 import { selectTargets } from './targetsRepository';
 
@@ -21,14 +22,23 @@ export async function selectDaySummaries(
      WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
     dateRange,
   );
+  const targetRows = await executor.selectRows<DailyTargets>(
+    'SELECT * FROM dailyTargets WHERE effectiveDate BETWEEN ? AND ?',
+    dateRange,
+  );
+  const targetsByEffectiveDate = new Map(
+    targetRows.map(({ effectiveDate, ...nutrients }) => [effectiveDate, nutrients]),
+  );
 
+  let targets = await selectTargets(executor, startDate);
   const summaries: DaySummary[] = [];
   for (const date of listDates(startDate, dayCount)) {
+    targets = targetsByEffectiveDate.get(date) ?? targets;
     const dayEntries = entries.filter((entry) => entry.date === date);
     const eatenEntries = filterByStatus(dayEntries, 'eaten');
     summaries.push({
       date,
-      targets: await selectTargets(executor, date),
+      targets,
       eaten: sumNutrients(eatenEntries),
       planned: sumNutrients(filterByStatus(dayEntries, 'planned')),
       eatenEntryCount: eatenEntries.length,

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { selectDiaryEntries } from '../../src/database/diaryRepository';
 import { insertSavedMeals, selectSavedMeals } from '../../src/database/savedMealRepository';
 import { captureConsole } from '../captureConsole';
 import { getMealSection, listEntryNames, renderDiary } from '../diarySteps';
-import { fillField, pressButton, pressControl } from '../renderApp';
+import { advanceTimers, fillField, pressButton, pressControl } from '../renderApp';
 import { createEntry, SAVED_BRUNCH, SOUP, TWO_EGGS } from '../sampleEntries';
 
 async function saveBreakfast(name: string) {
@@ -72,6 +73,19 @@ test('Undo removes every entry of a logged saved meal', async () => {
   await pressButton('Undo');
 
   expect(listEntryNames()).toEqual([]);
+});
+
+test('the screen logs to the new day when it stays open overnight', async () => {
+  const { clock, database } = await renderSavedMeals();
+  clock.setTime('2027-01-10T12:30');
+  await advanceTimers(1000);
+
+  await pressButton('Log Brunch');
+
+  expect(await selectDiaryEntries(database, '2027-01-10')).toMatchObject([
+    { meal: 'lunch' },
+    { meal: 'lunch' },
+  ]);
 });
 
 test('a renamed meal is listed under its new name', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useToday } from '../../hooks/useToday';
 import { Button } from '../ui/Button';
@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 export function BackToTodayButton(): ReactNode {
   const today = useToday();
   const [date, selectDate] = useSelectedDate();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useWidthClass() !== 'regular';
   if (date === today) return null;
 
   const buttonProps = {

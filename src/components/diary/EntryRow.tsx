@@ -4,13 +4,12 @@ import type { DiaryEntry } from '../../domain/diary/diaryEntry';
 import { formatPortion } from '../../domain/diary/diaryText';
 import { useDeleteEntryWithUndo } from '../../hooks/useDeleteEntryWithUndo';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMarkEatenWithUndo } from '../../hooks/useMarkEatenWithUndo';
 import { useStackNavigation } from '../../navigation/stack';
 import { SPACING } from '../../theme/metrics';
-import { Button } from '../ui/Button';
 import { ListRow, type RowActionProps } from '../ui/ListRow';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { EmojiTile } from '../ui/Tile';
+import { MarkEatenButton } from './MarkEatenButton';
 
 /** With less room than this for the food, Mark eaten wraps to its own line. */
 const MIN_PLANNED_FOOD_WIDTH = 190;
@@ -43,7 +42,6 @@ function EatenRow({ entry, subtitle, ...rowProps }: RowContentProps & EntryRowPr
 
 function PlannedRow({ entry, ...rowProps }: RowContentProps): ReactNode {
   const formatter = useFormatter();
-  const markEaten = useMarkEatenWithUndo();
   const subtitle = `${formatPortion(entry, formatter)} · ${formatter.formatNumber(entry.kcal)} kcal`;
   return (
     <View testID="diary-entry" style={styles.plannedRow}>
@@ -61,15 +59,9 @@ function PlannedRow({ entry, ...rowProps }: RowContentProps): ReactNode {
           accessibilityLabel={`${entry.foodName}, ${subtitle}, planned`}
         />
       </View>
-      <Button
-        label="Mark eaten"
-        accessibilityLabel={`Mark eaten: ${entry.foodName}`}
-        icon="checkmark"
-        variant="tonal"
-        size="small"
-        onPress={() => markEaten({ name: entry.foodName, entries: [entry] })}
-        style={styles.markButton}
-      />
+      <View style={styles.markButton}>
+        <MarkEatenButton entry={entry} />
+      </View>
     </View>
   );
 }

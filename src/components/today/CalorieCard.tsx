@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateRemainingKcal, type DaySummary } from '../../domain/nutrition/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { AnimatedFigure } from '../ui/AnimatedFigure';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ const COMPACT_RING_SIZE = 84;
 
 export function CalorieCard({ summary }: { summary: DaySummary }): ReactNode {
   const { formatNumber } = useFormatter();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useWidthClass() !== 'regular';
   const remainingKcal = calculateRemainingKcal(summary);
   const isOverBudget = remainingKcal < 0;
   const displayedKcal = Math.abs(remainingKcal);

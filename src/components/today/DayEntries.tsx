@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { DiaryDay } from '../../domain/diary/diaryDay';
@@ -42,7 +42,9 @@ function EntrySection({
 }
 
 /** The eaten entries of `day`, newest first, then its planned entries. */
-export function DayEntries({ day }: { day: DiaryDay }): ReactNode {
+export function DayEntries(props: { day: DiaryDay }): ReactNode {
+  // Most rows are off screen, so they render after the cards above them.
+  const day = useDeferredValue(props.day);
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const today = useToday();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { calculateDayProgress, type DaySummary } from '../../domain/nutrition/daySummary';
 import { describeMacroBalance } from '../../domain/nutrition/macroBalance';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { SPACING } from '../../theme/metrics';
 import { MACROS, type Macro } from '../nutrition/macros';
 import { AnimatedFigure } from '../ui/AnimatedFigure';
@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 function MacroCard({ macro, summary }: { macro: Macro; summary: DaySummary }): ReactNode {
   const formatter = useFormatter();
-  const isCompact = useIsCompactLayout();
+  const widthClass = useWidthClass();
   const eatenG = summary.eaten[macro.key];
   const targetText = `${formatter.formatNumber(summary.targets[macro.key])} g`;
   const { statusText, isGoalReached } = describeMacroBalance(summary, macro.key, formatter);
@@ -22,13 +22,13 @@ function MacroCard({ macro, summary }: { macro: Macro; summary: DaySummary }): R
       accessible
       role="group"
       aria-label={`${macro.label}: ${formatter.formatNumber(eatenG)} of ${targetText}, ${statusText}`}
-      style={[styles.card, isCompact && styles.compactCard]}
+      style={[styles.card, widthClass === 'compact' && styles.compactCard]}
     >
       <View style={styles.heading}>
         <Text variant="caption" color="onSurfaceVariant">
           {macro.label}
         </Text>
-        <View style={styles.amounts}>
+        <View style={widthClass !== 'narrow' && styles.inlineAmounts}>
           <AnimatedFigure value={eatenG} />
           <Text variant="caption" color="onSurfaceVariant">
             /{targetText}
@@ -56,7 +56,7 @@ export function MacroCards({ summary }: { summary: DaySummary }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.cardGap },
   card: { flex: 1, gap: 6, padding: 13 },
-  compactCard: { paddingHorizontal: 8 },
+  compactCard: { paddingHorizontal: 10 },
   heading: { flexGrow: 1 },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  inlineAmounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

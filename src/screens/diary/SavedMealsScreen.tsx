@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MealChips } from '../../components/diary/MealChips';
 import { SavedMealCard } from '../../components/diary/SavedMealCard';
+import { useReturnToDiary } from '../../components/food/useReturnToDiary';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
@@ -14,38 +15,36 @@ import { useLogSnapshots } from '../../hooks/diary';
 import { useSavedMeals } from '../../hooks/savedMeals';
 import { useAnnounceAddedEntries } from '../../hooks/useAnnounceAddedEntries';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useSlotRollover } from '../../hooks/useSlotRollover';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { SPACING } from '../../theme/metrics';
 
 export function SavedMealsScreen({ navigation, route }: ScreenProps<'SavedMeals'>): ReactNode {
-  const { date, meal: initialMeal } = route.params.slot;
+  const { slot } = route.params;
   const insets = useSafeAreaInsets();
   const { formatDateTitle } = useFormatter();
   const today = useToday();
-  const [, selectDate] = useSelectedDate();
+  const returnToDiary = useReturnToDiary();
   const savedMealsQuery = useSavedMeals();
   const logSnapshots = useLogSnapshots();
   const announceAddedEntries = useAnnounceAddedEntries();
-  const [meal, setMeal] = useState(initialMeal);
-
-  function openDiary(): void {
-    selectDate(date);
-    navigation.popTo('Tabs', { screen: 'Diary' });
-  }
+  useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
 
   async function logSavedMeal({ name, items }: SavedMeal): Promise<void> {
-    const result = await logSnapshots({ date, meal, snapshots: items });
+    const result = await logSnapshots({ ...slot, snapshots: items });
     if (!result.isSuccess) return;
-    openDiary();
-    announceAddedEntries(`${name} added to ${meal}`, result.data);
+    returnToDiary(slot);
+    announceAddedEntries(`${name} added to ${slot.meal}`, result.data);
   }
 
   const destinationPicker = (
     <View style={styles.destination}>
-      <SectionHeader title="Add to" detail={formatDateTitle(date, today)} />
-      <MealChips value={meal} onChange={setMeal} />
+      <SectionHeader title="Add to" detail={formatDateTitle(slot.date, today)} />
+      <MealChips
+        value={slot.meal}
+        onChange={(meal) => navigation.setParams({ slot: { ...slot, meal } })}
+      />
     </View>
   );
   const emptyState = (
@@ -54,7 +53,7 @@ export function SavedMealsScreen({ navigation, route }: ScreenProps<'SavedMeals'
         icon="bookmark-outline"
         title="No saved meals yet"
         message="In your diary, tap the three dots on a meal and save it. Next time, it takes one tap."
-        action={{ label: 'Open diary', onPress: openDiary }}
+        action={{ label: 'Open diary', onPress: () => returnToDiary(slot) }}
       />
     </Card>
   );
