@@ -42,7 +42,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={subtitle ? styles.titleWithSubtitle : styles.title}>
           <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
             {title}
           </Text>
@@ -56,7 +56,6 @@ export function ListRow(props: ListRowProps): ReactNode {
           <Text
             variant={hasChevron ? 'body' : 'bodyStrong'}
             color={hasChevron ? 'onSurfaceVariant' : 'onSurface'}
-            align="right"
             style={styles.value}
           >
             {value}
@@ -92,7 +91,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 10,
   },
-  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  titles: { flex: 1 },
-  value: { maxWidth: '55%' },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  // Sized by its text, so that a value that does not fit wraps under it.
+  title: { flexGrow: 1, maxWidth: '100%' },
+  titleWithSubtitle: { flexGrow: 1, flexBasis: '45%' },
+  value: { maxWidth: '100%' },
 });
