@@ -11,6 +11,7 @@ import {
   pressControl,
   renderApp,
 } from '../renderApp';
+import { TEST_LOCALE } from '../testLocale';
 import {
   addCustomAmount,
   emitForeground,
@@ -71,6 +72,20 @@ describe('settings', () => {
 
     expect(screen.getByText('Choose different start and end times')).toBeOnTheScreen();
     expect((await selectReminderSettings(database))?.endTime).toBe('21:00');
+  });
+
+  test('times follow a 12-hour clock', async () => {
+    const locale = { ...TEST_LOCALE, uses24HourClock: false };
+    await renderApp(await seedProfile({ ...createTestServices(), locale }));
+    await pressControl('tab', 'Water');
+    await enableReminders();
+
+    await pressButton('Start time, 9:00 AM');
+    await pressControl('radio', 'Hour 12');
+    await pressControl('radio', 'Period PM');
+    await pressButton('Done');
+
+    expect(screen.getByText('10 reminders a day, next at 12:00 PM')).toBeOnTheScreen();
   });
 
   test('turning reminders off cancels them', async () => {

@@ -51,6 +51,7 @@ export function calculateReminderSchedule(
   const skippedTimes = isGoalReached ? times.filter((time) => time > currentClockTime) : [];
 
   // The daily request and tomorrow's share an id, so that one replaces the other atomically.
+  // The ids of the same time on later days start with that id.
   const primaryRequests = times.map((time) => ({
     id: `water-${time}`,
     time,

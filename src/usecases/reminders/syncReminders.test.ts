@@ -161,6 +161,21 @@ test('tomorrow stays complete at every step of silencing and restoring today', a
   expect([...reminderCounts]).toEqual([29]);
 });
 
+test('no step of the first call on a new day lacks more than one reminder of tomorrow', async () => {
+  const services = await createServices(HALF_HOURLY);
+  const { clock, reminderScheduler } = services;
+  await reachGoal(services);
+  await syncReminders(services);
+  clock.setTime(`${TOMORROW}T07:00`);
+  const reminderCounts: number[] = [];
+  reminderScheduler.onChange = () =>
+    reminderCounts.push(reminderScheduler.listTriggerTimes(addDays(TOMORROW, 1)).length);
+
+  await syncReminders(services);
+
+  expect(Math.min(...reminderCounts)).toBe(28);
+});
+
 test('no step between any two schedules has a duplicate reminder', async () => {
   const eventArbitrary = fc.record({
     timestamp: timestampArbitrary,

@@ -9,6 +9,7 @@ import {
 } from '../../domain/reminders/reminderSchedule';
 import { sumWaterMl } from '../../domain/water/waterLog';
 import { isWaterGoalReached } from '../../domain/water/waterProgress';
+import type { ReminderScheduler } from '../../services/reminderScheduler';
 import type { Services } from '../../services/services';
 
 export type ReminderServices = Pick<Services, 'database' | 'clock' | 'reminderScheduler'>;
@@ -35,6 +36,30 @@ async function readRequiredRequests(services: ReminderServices): Promise<Reminde
   );
 }
 
+/** The order of the calls keeps every intermediate state within capacity and free of duplicates. */
+async function applyRequests(
+  scheduler: ReminderScheduler,
+  requests: readonly ReminderRequest[],
+  shouldRescheduleAll: boolean,
+): Promise<void> {
+  const pendingReminders = await scheduler.getPendingReminders();
+  const pendingWeekdays = new Map(pendingReminders.map(({ id, weekday }) => [id, weekday]));
+  const obsoleteIds = new Set(pendingWeekdays.keys());
+  requests.forEach(({ id }) => obsoleteIds.delete(id));
+
+  // Replacing one time after another means that an interruption affects at most one of them.
+  for (const request of requests.filter(({ id }) => pendingWeekdays.has(id))) {
+    if (!shouldRescheduleAll && pendingWeekdays.get(request.id) === request.weekday) continue;
+    const supersededIds = [...obsoleteIds].filter((id) => id.startsWith(request.id));
+    await scheduler.cancel(supersededIds);
+    await scheduler.schedule([request]);
+    supersededIds.forEach((id) => obsoleteIds.delete(id));
+  }
+
+  await scheduler.cancel([...obsoleteIds]);
+  await scheduler.schedule(requests.filter(({ id }) => !pendingWeekdays.has(id)));
+}
+
 /**
  * Makes the pending notifications match the stored settings and today's water. Calls run one at a
  * time. Each compares with the system's own list, so it also completes an interrupted call.
@@ -46,17 +71,10 @@ export function syncReminders(
   const { database, reminderScheduler } = services;
   return syncMutex.runExclusive(async () => {
     const requests = await readRequiredRequests(services);
-    const requiredIds = requests.map((request) => request.id);
-    const pendingReminders = await reminderScheduler.getPendingReminders();
-    const pendingWeekdays = new Map(pendingReminders.map(({ id, weekday }) => [id, weekday]));
-    const obsoleteIds = [...pendingWeekdays.keys()].filter((id) => !requiredIds.includes(id));
-    const changedRequests = requests.filter(
-      ({ id, weekday }) => pendingWeekdays.get(id) !== weekday,
+    await applyRequests(reminderScheduler, requests, shouldRescheduleAll);
+    await updateScheduledIds(
+      database,
+      requests.map((request) => request.id),
     );
-
-    // Cancelling first keeps every intermediate state within capacity and free of duplicates.
-    await reminderScheduler.cancel(obsoleteIds);
-    await reminderScheduler.schedule(shouldRescheduleAll ? requests : changedRequests);
-    await updateScheduledIds(database, requiredIds);
   });
 }
