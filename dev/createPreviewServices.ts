@@ -9,6 +9,7 @@ import { browserFileTransfer } from './browserFileTransfer';
 import { createPreviewFoodSource } from './createPreviewFoodSource';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { FakeClock } from './fakes/FakeClock';
+import { persistPermissions } from './persistPermissions';
 import {
   consumeScenarioRequest,
   getActiveScenarioName,
@@ -55,6 +56,7 @@ export async function createPreviewServices(): Promise<FakeServices> {
   if (isNewScenario) await scenario.seedDatabase?.(services);
   // Fast GPS playback advances the clock, and a reload must not move it back.
   addEventListener('pagehide', () => storeClockOffsetMs(services.clock.getTime() - Date.now()));
+  persistPermissions(services);
   globalThis.previewServices = services;
   return services;
 }
