@@ -4,7 +4,7 @@ import { openFoodCatalog } from '../src/database/catalog/foodCatalog';
 import type { CatalogAsset } from '../src/database/catalog/importCatalog';
 import type { SqlConnection } from '../src/database/sqlConnection';
 import type { SqlDatabase } from '../src/database/sqlDatabase';
-import { createFoodSource } from '../src/services/createFoodSource';
+import { createFoodSource } from '../src/services/search/createFoodSource';
 import { openSqliteConnection } from '../src/services/device/sqliteConnection';
 import type { FoodSource } from '../src/services/foodSource';
 

@@ -57,5 +57,5 @@ test('search with a history', async ({ page }) => {
 test('search with a failing food source', async ({ page }) => {
   await openScenario(page, 'food_source_failure');
   await tapButton(page, 'Add food');
-  await captureQuery(page, 'o', 'Your foods', 'search-17-unavailable');
+  await captureQuery(page, 'chilli', 'Your foods', 'search-17-unavailable');
 });

@@ -8,14 +8,24 @@ import type { SqlExecutor } from './sqlConnection';
 const USUAL_WINDOW_DAY_COUNT = 60;
 /** An entry of this age counts half as much as one from today. */
 const USUAL_HALF_WEIGHT_DAY_COUNT = 7;
+/** Excludes a food whose only entry was undone or deleted. */
+const HAS_ENTRY_CONDITION = 'EXISTS (SELECT 1 FROM diaryEntry WHERE foodId = food.id)';
 const LOGGED_SERVING_COLUMNS = 'foodId, portionId, portionLabel, portionAmount, quantity, baseUnit';
 
-/** Returns every own food without its values, the most recently used first. */
-export function selectOwnFoodNames(
-  executor: SqlExecutor,
-): Promise<Pick<Food, 'id' | 'name' | 'remoteId'>[]> {
-  return executor.selectRows(
-    `SELECT id, name, remoteId FROM food WHERE source = 'user' ORDER BY lastUsedAt DESC`,
+/** Returns how many rows the connection has written. It increases with every write. */
+export async function selectChangeCount(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.selectRows<{ changeCount: number }>(
+    'SELECT total_changes() AS changeCount',
+  );
+  return row?.changeCount ?? 0;
+}
+
+/** Returns own foods and the catalog foods with an own portion, the most recently used first. */
+export function selectCustomizedFoods(executor: SqlExecutor): Promise<Food[]> {
+  return selectFoods(
+    executor,
+    `WHERE source = 'user' OR id IN (SELECT foodId FROM portion WHERE isCustom)
+     ORDER BY lastUsedAt DESC`,
   );
 }
 
@@ -25,7 +35,7 @@ export async function selectUsedCatalogIds(
   limit: number,
 ): Promise<string[]> {
   const rows = await executor.selectRows<{ remoteId: string }>(
-    `SELECT remoteId FROM food WHERE source = 'online' AND lastUsedAt IS NOT NULL
+    `SELECT remoteId FROM food WHERE source = 'online' AND ${HAS_ENTRY_CONDITION}
      ORDER BY lastUsedAt DESC LIMIT ?`,
     [limit],
   );
@@ -54,14 +64,10 @@ export function selectCorrectedFoods(
   );
 }
 
-/** Returns the most recently used foods that still have a diary entry. */
 export function selectRecentFoods(executor: SqlExecutor, limit: number): Promise<Food[]> {
-  return selectFoods(
-    executor,
-    `WHERE EXISTS (SELECT 1 FROM diaryEntry WHERE foodId = food.id)
-     ORDER BY lastUsedAt DESC LIMIT ?`,
-    [limit],
-  );
+  return selectFoods(executor, `WHERE ${HAS_ENTRY_CONDITION} ORDER BY lastUsedAt DESC LIMIT ?`, [
+    limit,
+  ]);
 }
 
 /** Returns the serving of the latest entry of each of `foodIds`, by food id. */

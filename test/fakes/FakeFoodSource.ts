@@ -1,7 +1,7 @@
 import type { SqlDatabase } from '../../src/database/sqlDatabase';
 import { createCatalogEntry, type CatalogCsvRow } from '../../src/domain/search/catalogEntry';
 import { containsTerms } from '../../src/domain/search/searchTerm';
-import { createFoodSource } from '../../src/services/createFoodSource';
+import { createFoodSource } from '../../src/services/search/createFoodSource';
 import type { FoodSource } from '../../src/services/foodSource';
 
 /** The real search over the own foods in `database` and a catalog of fixed `rows` in memory. */
@@ -14,14 +14,14 @@ export function createTestFoodSource(
     waitUntilReady: async () => {},
     findCandidates: async (terms) =>
       entries
-        .filter((entry) => containsTerms([...entry.nameTokens, ...entry.descriptionTokens], terms))
+        .filter((entry) => containsTerms([...entry.tiersByToken.keys()], terms))
         .map((entry) => entry.candidate),
     findFoodsById: async (catalogIds) =>
-      entries.map((entry) => entry.candidate).filter(({ id }) => catalogIds.includes(id)),
-    findTokensByPrefix: async (prefixes) =>
-      entries
-        .flatMap((entry) => entry.nameTokens)
-        .filter((token) => prefixes.some((prefix) => token.startsWith(prefix))),
+      catalogIds.flatMap(
+        (id) => entries.find((entry) => entry.candidate.id === id)?.candidate ?? [],
+      ),
+    readVocabulary: async () =>
+      entries.flatMap((entry) => [...entry.tiersByToken.keys()]).join(' '),
   });
 }
 

@@ -1,17 +1,14 @@
-import type { CatalogCandidate } from '../../domain/search/catalogEntry';
-import type { SearchTerm } from '../../domain/search/searchTerm';
-import { formatPlaceholders } from '../insertRows';
+import { TOKEN_TIERS, type CatalogCandidate } from '../../domain/search/catalogEntry';
+import { getSharedPrefix, type SearchTerm } from '../../domain/search/searchTerm';
 import type { SqlExecutor, SqlValue } from '../sqlConnection';
 
-export const MAX_NAME_MATCH_COUNT = 40;
-const MAX_DESCRIPTION_MATCH_COUNT = 15;
+export const MAX_CANDIDATE_COUNT = 25;
 /** Sorts after every character of a token, so `prefix + LAST_CHARACTER` ends a prefix range. */
 const LAST_CHARACTER = '\ue000';
 
-interface SqlFragment {
-  sql: string;
-  parameters: SqlValue[];
-}
+const ALL_TIERS = Object.values(TOKEN_TIERS);
+/** The many dishes that list "onion" in their description must not displace foods of that name. */
+const SINGLE_TERM_TIERS = ALL_TIERS.filter((tier) => tier !== TOKEN_TIERS.stapleDescription);
 
 /** `clauses` is the constant SQL after `FROM catalogFood`; user input belongs in `parameters`. */
 export async function selectCatalogFoods(
@@ -19,84 +16,75 @@ export async function selectCatalogFoods(
   clauses: string,
   parameters: readonly SqlValue[],
 ): Promise<CatalogCandidate[]> {
-  const rows = await executor.selectRows<{ candidateJson: string }>(
-    `SELECT candidateJson FROM catalogFood ${clauses}`,
+  // One JSON text reaches JavaScript several times faster than the same data as rows and columns.
+  const [row] = await executor.selectRows<{ json: string | null }>(
+    `SELECT group_concat(candidateJson) AS json
+     FROM (SELECT candidateJson FROM catalogFood ${clauses})`,
     parameters,
   );
-  return rows.map((row) => JSON.parse(row.candidateJson) as CatalogCandidate);
+  return JSON.parse(`[${row?.json ?? ''}]`) as CatalogCandidate[];
 }
 
-function createTermCondition({ prefix, tokens }: SearchTerm): SqlFragment {
+/** Returns the substrings of `tokenText` of which a matching food has at least one. */
+function listTokenPatterns({ prefix, tokens }: SearchTerm): string[] {
   const otherTokens = tokens.filter((token) => !token.startsWith(prefix));
-  const alternative =
-    otherTokens.length > 0 ? `OR token IN (${formatPlaceholders(otherTokens.length)})` : '';
-  return {
-    sql: `(token BETWEEN ? AND ? ${alternative})`,
-    parameters: [prefix, prefix + LAST_CHARACTER, ...otherTokens],
-  };
-}
-
-/** Selects the `sortKey` of each food that has, for every term, a token that passes `filter`. */
-function createMatchQuery(terms: readonly SearchTerm[], filter: 'isName' | 'TRUE'): SqlFragment {
-  // The shortest term has the most rows. It is scanned, and only the others are materialized.
-  const conditions = [...terms]
-    .sort((left, right) => left.prefix.length - right.prefix.length)
-    .map(createTermCondition);
-  const [outerQuery, ...subqueries] = conditions.map(
-    ({ sql }) => `SELECT sortKey FROM catalogToken WHERE ${sql} AND ${filter}`,
-  );
-  return {
-    sql: [outerQuery, ...subqueries.map((sql) => `sortKey IN (${sql})`)].join(' AND '),
-    parameters: conditions.flatMap(({ parameters }) => parameters),
-  };
+  return [` ${prefix}`, ...otherTokens.map((token) => ` ${token} `)];
 }
 
 /**
- * Returns the most everyday foods that contain every one of `terms`: those that do so in their
- * names, with `preferredIds` first, and those that need their description.
+ * Scans the token range of the longest term, which has the fewest rows, and checks the other terms
+ * on those foods. SQLite stops after the first of `tiers` that completes the result.
  */
-export function selectCandidates(
+function selectCandidatesInTiers(
   executor: SqlExecutor,
   terms: readonly SearchTerm[],
-  preferredIds: readonly string[],
+  tiers: readonly number[],
 ): Promise<CatalogCandidate[]> {
-  const nameMatches = createMatchQuery(terms, 'isName');
-  const allMatches = createMatchQuery(terms, 'TRUE');
+  const rangePrefix = terms
+    .map(getSharedPrefix)
+    .reduce((longest, prefix) => (prefix.length > longest.length ? prefix : longest));
+  const patternGroups = terms
+    .map(listTokenPatterns)
+    .filter(([prefixPattern]) => prefixPattern !== ` ${rangePrefix}`);
+  const filters = patternGroups.map(
+    (patterns) => `AND (${patterns.map(() => 'instr(tokenText, ?)').join(' OR ')})`,
+  );
   return selectCatalogFoods(
     executor,
     `WHERE sortKey IN (
-       SELECT * FROM (
-         ${nameMatches.sql}
-         ORDER BY sortKey NOT IN (
-           SELECT sortKey FROM json_each(?) CROSS JOIN catalogFood ON catalogFood.id = value
-         ), sortKey
-         LIMIT ${MAX_NAME_MATCH_COUNT})
-       UNION ALL
-       SELECT * FROM (${allMatches.sql} ORDER BY sortKey LIMIT ${MAX_DESCRIPTION_MATCH_COUNT}))
-     ORDER BY sortKey`,
-    [...nameMatches.parameters, JSON.stringify(preferredIds), ...allMatches.parameters],
+       SELECT sortKey FROM catalogToken
+       ${filters.length > 0 ? 'CROSS JOIN catalogFood USING (sortKey)' : ''}
+       WHERE tier IN (${tiers.join()}) AND token BETWEEN ? AND ? ${filters.join(' ')}
+       ORDER BY tier, sortKey LIMIT ${MAX_CANDIDATE_COUNT})`,
+    [rangePrefix, rangePrefix + LAST_CHARACTER, ...patternGroups.flat()],
   );
 }
 
-export function selectCatalogFoodsById(
+/** Returns the most everyday foods that contain every one of `terms`, which must not be empty. */
+export async function selectCandidates(
+  executor: SqlExecutor,
+  terms: readonly SearchTerm[],
+): Promise<CatalogCandidate[]> {
+  const candidates =
+    terms.length === 1 ? await selectCandidatesInTiers(executor, terms, SINGLE_TERM_TIERS) : [];
+  return candidates.length > 0 ? candidates : selectCandidatesInTiers(executor, terms, ALL_TIERS);
+}
+
+/** Returns the foods in the order of `catalogIds`, and omits an id that the catalog lacks. */
+export async function selectCatalogFoodsById(
   executor: SqlExecutor,
   catalogIds: readonly string[],
 ): Promise<CatalogCandidate[]> {
-  return selectCatalogFoods(
-    executor,
-    'JOIN json_each(?) AS request ON catalogFood.id = request.value ORDER BY request.key',
-    [JSON.stringify(catalogIds)],
-  );
+  const foods = await selectCatalogFoods(executor, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(catalogIds),
+  ]);
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
+  return catalogIds.flatMap((id) => foodsById.get(id) ?? []);
 }
 
-export async function selectTokensByPrefix(
-  executor: SqlExecutor,
-  prefixes: readonly string[],
-): Promise<string[]> {
-  const rows = await executor.selectRows<{ token: string }>(
-    `SELECT DISTINCT token FROM json_each(?)
-     CROSS JOIN catalogToken ON token BETWEEN value AND value || ?`,
-    [JSON.stringify(prefixes), LAST_CHARACTER],
+export async function selectVocabulary(executor: SqlExecutor): Promise<string> {
+  const [row] = await executor.selectRows<{ vocabulary: string }>(
+    'SELECT vocabulary FROM catalogImport',
   );
-  return rows.map((row) => row.token);
+  return row?.vocabulary ?? '';
 }

@@ -3,23 +3,17 @@ import type { SearchTerm } from '../../domain/search/searchTerm';
 import type { SqlConnection } from '../sqlConnection';
 import { createSqlDatabase } from '../sqlDatabase';
 import { CATALOG_MIGRATIONS } from './catalogMigrations';
-import {
-  selectCandidates,
-  selectCatalogFoodsById,
-  selectTokensByPrefix,
-} from './catalogRepository';
+import { selectCandidates, selectCatalogFoodsById, selectVocabulary } from './catalogRepository';
 import { importCatalog, type CatalogAsset } from './importCatalog';
 
 /** The bundled foods. Await `waitUntilReady` before any lookup. */
 export interface FoodCatalog {
   /** Resolves once the catalog is imported. After a failed import, it starts another. */
   waitUntilReady: () => Promise<void>;
-  findCandidates: (
-    terms: readonly SearchTerm[],
-    preferredIds: readonly string[],
-  ) => Promise<CatalogCandidate[]>;
+  findCandidates: (terms: readonly SearchTerm[]) => Promise<CatalogCandidate[]>;
   findFoodsById: (catalogIds: readonly string[]) => Promise<CatalogCandidate[]>;
-  findTokensByPrefix: (prefixes: readonly string[]) => Promise<string[]>;
+  /** Returns every token of the catalog, joined by spaces. */
+  readVocabulary: () => Promise<string>;
 }
 
 /** Opens the catalog database and starts to import `asset` in the background. */
@@ -41,8 +35,8 @@ export function openFoodCatalog(
   waitUntilReady().catch((error: unknown) => console.warn('The catalog import failed', error));
   return {
     waitUntilReady,
-    findCandidates: (terms, preferredIds) => selectCandidates(database, terms, preferredIds),
+    findCandidates: (terms) => selectCandidates(database, terms),
     findFoodsById: (catalogIds) => selectCatalogFoodsById(database, catalogIds),
-    findTokensByPrefix: (prefixes) => selectTokensByPrefix(database, prefixes),
+    readVocabulary: () => selectVocabulary(database),
   };
 }

@@ -6,6 +6,7 @@ import { parseCatalogCsv } from './parseCatalogCsv';
 
 /** Increase it when tokenization or `CatalogEntry` changes, so that phones import again. */
 const INDEX_FORMAT_VERSION = 1;
+const FOOD_COLUMNS = ['sortKey', 'id', 'tokenText', 'candidateJson'] as const;
 
 export interface CatalogAsset {
   /** Identifies the content of the CSV without reading it. */
@@ -13,36 +14,24 @@ export interface CatalogAsset {
   readText: () => Promise<string>;
 }
 
-/** `tokensBySortKey` is one JSON parameter, which binds much faster than one for each value. */
-async function insertTokens(
-  transaction: SqlExecutor,
-  tokensBySortKey: readonly [number, string[]][],
-  isName: boolean,
-): Promise<void> {
-  await transaction.runStatement(
-    `INSERT INTO catalogToken (token, sortKey, isName)
-     SELECT token.value, entry.value ->> 0, ?
-     FROM json_each(?) AS entry, json_each(entry.value, '$[1]') AS token`,
-    [Number(isName), JSON.stringify(tokensBySortKey)],
-  );
-}
-
 async function insertEntries(transaction: SqlExecutor, entries: CatalogEntry[]): Promise<void> {
-  const foodRows = entries.map(({ sortKey, candidate }) => ({
+  const foodRows = entries.map(({ sortKey, candidate, tiersByToken }) => ({
     sortKey,
     id: candidate.id,
+    tokenText: ` ${[...tiersByToken.keys()].join(' ')} `,
     candidateJson: JSON.stringify(candidate),
   }));
-  await insertRows(transaction, 'catalogFood', ['sortKey', 'id', 'candidateJson'], foodRows);
-  await insertTokens(
-    transaction,
-    entries.map((entry) => [entry.sortKey, entry.nameTokens]),
-    true,
-  );
-  await insertTokens(
-    transaction,
-    entries.map((entry) => [entry.sortKey, entry.descriptionTokens]),
-    false,
+  await insertRows(transaction, 'catalogFood', FOOD_COLUMNS, foodRows);
+  // One JSON parameter binds much faster than three parameters for each token.
+  const tokensBySortKey = entries.map(({ sortKey, tiersByToken }) => [
+    sortKey,
+    Object.fromEntries(tiersByToken),
+  ]);
+  await transaction.runStatement(
+    `INSERT INTO catalogToken (tier, token, sortKey)
+     SELECT token.value, token.key, entry.value ->> 0
+     FROM json_each(?) AS entry, json_each(entry.value, '$[1]') AS token`,
+    [JSON.stringify(tokensBySortKey)],
   );
 }
 
@@ -56,14 +45,14 @@ export async function importCatalog(
 ): Promise<void> {
   const version = `${INDEX_FORMAT_VERSION}:${await asset.readVersion()}`;
   const [storedRow] = await catalogDatabase.selectRows<{ version: string }>(
-    'SELECT version FROM catalogVersion',
+    'SELECT version FROM catalogImport',
   );
   if (storedRow?.version === version) return;
 
   const csvText = await asset.readText();
   await catalogDatabase.runTransaction(async (transaction) => {
     await transaction.runScript(
-      'DELETE FROM catalogVersion; DELETE FROM catalogToken; DELETE FROM catalogFood;',
+      'DELETE FROM catalogImport; DELETE FROM catalogToken; DELETE FROM catalogFood;',
     );
     let rowCount = 0;
     await parseCatalogCsv(csvText, async (rows) => {
@@ -71,6 +60,10 @@ export async function importCatalog(
       rowCount += rows.length;
       await insertEntries(transaction, entries);
     });
-    await transaction.runStatement('INSERT INTO catalogVersion (version) VALUES (?)', [version]);
+    await transaction.runStatement(
+      `INSERT INTO catalogImport (version, vocabulary)
+       SELECT ?, group_concat(token, ' ') FROM (SELECT DISTINCT token FROM catalogToken)`,
+      [version],
+    );
   });
 }

@@ -49,7 +49,7 @@ function parseUnitAmount(text: string): Interpretation[] {
     UNIT_AMOUNT_PATTERN.exec(text) ?? [];
   const unit = findUnit(unitText);
   if (unit === undefined) return [];
-  const parseNumber = unit.factor === 1 ? parseLargeQuantity : parseQuantity;
+  const parseNumber = unit.isSmall ? parseLargeQuantity : parseQuantity;
   const quantity = parseQuantity(multiplierText) * parseNumber(quantityText);
   const amount: Amount = { kind: 'unit', quantity, unit };
   // The unit sets the size of "330 ml can of cola", so the container is only skipped.

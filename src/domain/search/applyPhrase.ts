@@ -1,9 +1,8 @@
-import type { Serving } from '../food/serving';
+import { getDefaultServing, type Serving } from '../food/serving';
 import type { Amount, Interpretation } from './amount';
 import type { FoodMatch } from './foodMatch';
 import type { FoodPhrase } from './foodPhrase';
-import { createSuggestion, type MatchResult } from './foodResult';
-import { restoreServing, type LoggedServing } from './loggedServing';
+import type { MatchResult } from './foodResult';
 import { resolveServing } from './resolveServing';
 import { createSearchTerms, startsWithTerms } from './searchTerm';
 
@@ -12,6 +11,11 @@ export interface PhraseMatches {
   /** The alternative of `phrase` whose text is the whole name of a food, if there is one. */
   wholeName?: Interpretation;
   matches: readonly FoodMatch[];
+}
+
+function applyAmount(match: FoodMatch, amount: Amount | null): Serving | null {
+  if (amount !== null) return resolveServing(match, amount);
+  return match.lastServing ?? getDefaultServing(match.food);
 }
 
 /** Whether `amount` differs from `nameAmount` only by naming a portion: "double espresso". */
@@ -24,21 +28,11 @@ function addsOnlyPortion(amount: Amount | null, nameAmount: Amount | null): bool
  * Gives each match the typed amount, or else its last one. Words that begin the name of a food are
  * not an amount of it: "quarter pou" is a whole Quarter Pounder.
  */
-export function applyPhrase(
-  { phrase, wholeName, matches }: PhraseMatches,
-  lastServings: ReadonlyMap<string, LoggedServing>,
-): MatchResult[] {
+export function applyPhrase({ phrase, wholeName, matches }: PhraseMatches): MatchResult[] {
   const alternatives = phrase.alternatives.map(({ amount, foodText }) => ({
     amount,
     terms: createSearchTerms(foodText),
   }));
-
-  function applyAmount(match: FoodMatch, amount: Amount | null): Serving | null {
-    const lastServing = lastServings.get(match.food.id);
-    return amount === null
-      ? createSuggestion(match.food, lastServing).serving
-      : resolveServing(match, amount, restoreServing(match.food, lastServing));
-  }
 
   function findServing(match: FoodMatch): Serving | null {
     const typedServing = applyAmount(match, phrase.amount);

@@ -6,15 +6,17 @@ import { ML_PER_FLUID_OUNCE } from '../units/units';
 export interface MeasureUnit {
   portions: Partial<Record<BaseUnit, Portion>>;
   factor: number;
+  /** True when quantities reach thousands, so that `1,500` is not 1.5. */
+  isSmall?: boolean;
 }
 
 const { metric, imperial } = UNIT_PORTIONS;
 
 /** Each key is the source of a regular expression. */
 const UNITS: Record<string, MeasureUnit> = {
-  'g|gr|gms?|grams?|grammes?': { portions: { g: metric.g }, factor: 1 },
+  'g|gr|gms?|grams?|grammes?': { portions: { g: metric.g }, factor: 1, isSmall: true },
   'kgs?|kilos?|kilograms?': { portions: { g: metric.g }, factor: 1000 },
-  'mls?|millilit(?:re|er)s?': { portions: { ml: metric.ml }, factor: 1 },
+  'mls?|millilit(?:re|er)s?': { portions: { ml: metric.ml }, factor: 1, isSmall: true },
   cl: { portions: { ml: metric.ml }, factor: 10 },
   dl: { portions: { ml: metric.ml }, factor: 100 },
   'l|ltrs?|lit(?:re|er)s?': { portions: { ml: metric.ml }, factor: 1000 },

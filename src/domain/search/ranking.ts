@@ -27,7 +27,7 @@ export interface Popularity {
 }
 
 function scoreName({ tokens, headToken }: SearchName, terms: readonly SearchTerm[]): number {
-  let score = equalsTerms(tokens, terms) ? POINTS.exactName : 0;
+  let score = 0;
   for (const term of terms) {
     const wholeToken = tokens.find((token) => term.tokens.includes(token));
     const matchedToken = wholeToken ?? tokens.find((token) => token.startsWith(term.prefix));
@@ -42,8 +42,10 @@ function scoreName({ tokens, headToken }: SearchName, terms: readonly SearchTerm
 /** Scores the best of `names`, which holds the name of a food and then its aliases. */
 export function scoreMatch(names: readonly SearchName[], terms: readonly SearchTerm[]): number {
   const scores = names.map((name, index) => {
-    const aliasWeight = equalsTerms(name.tokens, terms) ? EXACT_ALIAS_WEIGHT : PARTIAL_ALIAS_WEIGHT;
-    return scoreName(name, terms) * (index === 0 ? 1 : aliasWeight);
+    const isExact = equalsTerms(name.tokens, terms);
+    const score = scoreName(name, terms) + (isExact ? POINTS.exactName : 0);
+    if (index === 0) return score;
+    return score * (isExact ? EXACT_ALIAS_WEIGHT : PARTIAL_ALIAS_WEIGHT);
   });
   return Math.max(...scores) || POINTS.descriptionOnly;
 }

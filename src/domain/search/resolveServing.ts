@@ -79,12 +79,8 @@ function resolveUnitAmount(
 }
 
 /** Applies `amount` to a food. Null when the food lacks that portion or it is out of range. */
-export function resolveServing(
-  match: FoodMatch,
-  amount: Amount,
-  lastServing: Serving | null,
-): Serving | null {
-  const options = listPortionOptions(match.food, lastServing);
+export function resolveServing(match: FoodMatch, amount: Amount): Serving | null {
+  const options = listPortionOptions(match.food, match.lastServing);
   const serving =
     amount.kind === 'unit'
       ? resolveUnitAmount(options, match, amount)

@@ -1,3 +1,4 @@
+import { equalsTerms, type SearchTerm } from './searchTerm';
 import { tokenizeText } from './tokens';
 
 const QUALIFIER_START_PATTERN = /[,(]| (?:with|without|in|on) /i;
@@ -14,4 +15,8 @@ export function createSearchName(name: string): SearchName {
   const qualifierIndex = name.search(QUALIFIER_START_PATTERN);
   const subjectTokens = qualifierIndex < 0 ? tokens : tokenizeText(name.slice(0, qualifierIndex));
   return { tokens, headToken: subjectTokens.at(-1) ?? '' };
+}
+
+export function hasExactName(names: readonly SearchName[], terms: readonly SearchTerm[]): boolean {
+  return names.some((name) => equalsTerms(name.tokens, terms));
 }

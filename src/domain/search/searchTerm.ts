@@ -17,15 +17,22 @@ export function createSearchTerms(text: string): SearchTerm[] {
   const keywords = words.filter((word) => !isStopWord(word));
   const isCookingMethod = (word: string): boolean =>
     keywords.length > 1 && PLAIN_COOKING_METHODS.has(word);
-  return (keywords.length > 0 ? keywords : words)
-    .slice(0, MAX_TERM_COUNT)
-    .map((word) => ({
-      prefix: word,
-      tokens: isCookingMethod(word) ? [word, 'cooked'] : [stemWord(word)],
-    }));
+  return (keywords.length > 0 ? keywords : words).slice(0, MAX_TERM_COUNT).map((word) => ({
+    prefix: word,
+    tokens: isCookingMethod(word) ? [word, 'cooked'] : [stemWord(word)],
+  }));
 }
 
-export function matchesTerm(token: string, term: SearchTerm): boolean {
+/** Returns the longest text with which every token that matches the term starts. */
+export function getSharedPrefix({ prefix, tokens }: SearchTerm): string {
+  let sharedPrefix = prefix;
+  for (const token of tokens) {
+    while (!token.startsWith(sharedPrefix)) sharedPrefix = sharedPrefix.slice(0, -1);
+  }
+  return sharedPrefix;
+}
+
+function matchesTerm(token: string, term: SearchTerm): boolean {
   return token.startsWith(term.prefix) || term.tokens.includes(token);
 }
 

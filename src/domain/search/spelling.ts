@@ -1,50 +1,45 @@
-import { matchesTerm, type SearchTerm } from './searchTerm';
+import type { SearchTerm } from './searchTerm';
 import { stemWord } from './tokens';
 
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 /** Shorter words and numbers have too many neighbors for a correction to be useful. */
-const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,16}$/;
+const CORRECTABLE_WORD_PATTERN = /^\D{4,20}$/;
 
-/** Returns the stem of `term`, and every text that is one typing error away from it. */
-export function listSpellingVariants(term: SearchTerm): string[] {
-  const stem = stemWord(term.prefix);
-  const variants = [stem, term.prefix];
-  if (!CORRECTABLE_WORD_PATTERN.test(term.prefix)) return variants;
-
-  for (let index = 0; index < stem.length; index++) {
-    const start = stem.slice(0, index);
-    const character = stem.charAt(index);
-    const end = stem.slice(index + 1);
-    variants.push(
-      stemWord(start + end),
-      stemWord(start + end.charAt(0) + character + end.slice(1)),
-    );
-    for (const letter of LETTERS) {
-      variants.push(start + letter + end, start + letter + character + end);
-    }
-  }
-  return variants;
+/** Returns the source of a regular expression for every text one typing error away from `word`. */
+function createTypoPattern(word: string): string {
+  const variants = [...word].flatMap((character, index) => {
+    const start = word.slice(0, index);
+    const end = word.slice(index + 1);
+    const deletion = stemWord(start + end);
+    const transposition = stemWord(start + end.charAt(0) + character + end.slice(1));
+    return [deletion, transposition, `${start}\\S${end}`, `${start}\\S${character}${end}`];
+  });
+  return `(?:${variants.join('|')})`;
 }
 
 /**
- * Replaces the tokens of `term` with their corrections from `vocabulary`, unless `term` matches it
- * as typed. Whole words are preferred to prefixes, and an unchanged first letter to a changed one.
+ * Replaces the tokens of `term` with their corrections, unless it matches as typed. Whole words are
+ * preferred to prefixes, and an unchanged first letter to a changed one. `vocabulary` holds every
+ * known token, with a space on each side.
  */
-export function correctTerm(term: SearchTerm, vocabulary: readonly string[]): SearchTerm {
-  if (vocabulary.some((token) => matchesTerm(token, term))) return term;
+export function correctTerm(term: SearchTerm, vocabulary: string): SearchTerm {
+  const { prefix } = term;
+  const stem = stemWord(prefix);
+  const isKnown = vocabulary.includes(` ${prefix}`) || vocabulary.includes(` ${stem} `);
+  if (isKnown || !CORRECTABLE_WORD_PATTERN.test(prefix)) return term;
 
-  const variants = new Set(listSpellingVariants(term));
-  const typedLength = term.prefix.length;
-  const wholeWords = vocabulary.filter((token) => variants.has(token));
-  const completions = vocabulary.filter(
-    (token) =>
-      variants.has(token.slice(0, typedLength)) || variants.has(token.slice(0, typedLength + 1)),
+  const typoPattern = createTypoPattern(stem);
+  const wholeWordPattern = new RegExp(`^${typoPattern}$`);
+  const completions = (vocabulary.match(new RegExp(` ${typoPattern}\\S*`, 'g')) ?? []).map(
+    (match) => match.trim(),
   );
-  const hasSameInitial = (token: string): boolean => token[0] === term.prefix[0];
-  const tokens = [
+  const wholeWords = completions.filter((token) => wholeWordPattern.test(token));
+  const hasSameInitial = (token: string): boolean => token[0] === prefix[0];
+  const preferences = [
     wholeWords.filter(hasSameInitial),
     completions.filter(hasSameInitial),
     wholeWords,
-  ].find((corrections) => corrections.length > 0);
-  return tokens === undefined ? term : { ...term, tokens };
+  ];
+  const tokens = [...new Set(preferences.find((corrections) => corrections.length > 0))];
+  const [firstToken] = tokens;
+  return firstToken === undefined ? term : { prefix: firstToken, tokens };
 }

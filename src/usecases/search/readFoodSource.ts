@@ -1,4 +1,4 @@
-import { createFoodSource } from '../../services/createFoodSource';
+import { createFoodSource } from '../../services/search/createFoodSource';
 import type { Services } from '../../services/services';
 
 export const IMPORT_TIMEOUT_MS = 60_000;

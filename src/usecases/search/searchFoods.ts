@@ -16,11 +16,9 @@ export function searchFoods(
   text: string,
 ): Promise<SearchOutcome & SourceStatus> {
   const query = parseFoodQuery(text);
-  return readFoodSource(services, async (availableServices) => {
-    const phrases = await listPhrases(availableServices.foodSource, query);
-    const items = await Promise.all(
-      phrases.map((phrase) => searchPhrase(availableServices, phrase)),
-    );
+  return readFoodSource(services, async ({ foodSource }) => {
+    const phrases = await listPhrases(foodSource, query);
+    const items = await Promise.all(phrases.map((phrase) => searchPhrase(foodSource, phrase)));
     return createSearchOutcome(items, query.quickAdd);
   });
 }

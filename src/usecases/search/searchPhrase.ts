@@ -1,4 +1,3 @@
-import { selectLastServings } from '../../database/foodHistoryRepository';
 import type { Interpretation } from '../../domain/search/amount';
 import { applyPhrase, type PhraseMatches } from '../../domain/search/applyPhrase';
 import type { FoodMatch } from '../../domain/search/foodMatch';
@@ -6,7 +5,6 @@ import type { FoodPhrase } from '../../domain/search/foodPhrase';
 import { listRespacedTexts, listSimilarPhrases } from '../../domain/search/phraseVariants';
 import type { PhraseResults } from '../../domain/search/searchOutcome';
 import type { FoodSource } from '../../services/foodSource';
-import type { SearchServices } from './readFoodSource';
 
 /** Up to this many inexact matches of several words can be a coincidence, as for "oat meal". */
 const MAX_INCIDENTAL_MATCH_COUNT = 2;
@@ -47,7 +45,7 @@ async function findSimilarMatches(
 
 /** Finds the foods for one phrase, each with the typed amount or else the last one used. */
 export async function searchPhrase(
-  { database, foodSource }: SearchServices,
+  foodSource: FoodSource,
   phrase: FoodPhrase,
 ): Promise<PhraseResults> {
   const wholeName = await findWholeName(foodSource, phrase);
@@ -56,10 +54,5 @@ export async function searchPhrase(
   const phraseMatches = isApproximate
     ? await findSimilarMatches(foodSource, phrase)
     : { phrase, wholeName, matches };
-
-  const usedFoodIds = phraseMatches.matches.flatMap(({ food }) =>
-    food.lastUsedAt === null ? [] : food.id,
-  );
-  const lastServings = await selectLastServings(database, usedFoodIds);
-  return { phrase, results: applyPhrase(phraseMatches, lastServings), isApproximate };
+  return { phrase, results: applyPhrase(phraseMatches), isApproximate };
 }
