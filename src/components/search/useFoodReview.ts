@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { findBestResult, type FoodResult } from '../../domain/search/foodResult';
 import { suggestFoodName } from '../../domain/search/foodPhrase';
 import type { PhraseResults } from '../../domain/search/searchOutcome';
+import { useDiaryEntries } from '../../hooks/diary';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { useStackNavigation } from '../../navigation/stack';
 import type { LogFoodsInput } from '../../usecases/diary/logFoods';
@@ -30,10 +31,12 @@ function joinPhrases(rows: readonly ReviewRow[]): string {
 /** Reviews a query with several foods. Each food that is logged leaves the query text. */
 export function useFoodReview(
   items: readonly PhraseResults[],
-  { slot, addedEntries, addFoods }: SearchLog,
+  { slot, addFoods }: SearchLog,
   setQueryText: (text: string) => void,
 ): FoodReview {
   const navigation = useStackNavigation();
+  const entriesQuery = useDiaryEntries(slot.date);
+  const entryCount = entriesQuery.data?.length ?? 0;
   const [foodIdsByPhrase, setFoodIdsByPhrase] = useState<ReadonlyMap<string, string>>(new Map());
   const [pickerVisit, setPickerVisit] = useState<{ entryCount: number; remainingText: string }>();
 
@@ -47,11 +50,12 @@ export function useFoodReview(
     result?.serving ? { food: result.food, serving: result.serving } : [],
   );
 
-  useRefocusEffect(() => {
-    if (pickerVisit && addedEntries.length > pickerVisit.entryCount) {
-      setQueryText(pickerVisit.remainingText);
-    }
+  useRefocusEffect(async () => {
+    if (pickerVisit === undefined) return;
     setPickerVisit(undefined);
+    // The focus event precedes the render that has the picker's entry.
+    const { data: entries = [] } = await entriesQuery.refetch();
+    if (entries.length > pickerVisit.entryCount) setQueryText(pickerVisit.remainingText);
   });
 
   function openRow(row: ReviewRow): void {
@@ -59,7 +63,7 @@ export function useFoodReview(
       return navigation.navigate('FoodForm', { initialName: suggestFoodName(row.phrase) });
     }
     const remainingText = joinPhrases(rows.filter((otherRow) => otherRow !== row));
-    setPickerVisit({ entryCount: addedEntries.length, remainingText });
+    setPickerVisit({ entryCount, remainingText });
     const { food, serving } = row.result;
     const pickerParams = { slot, food, serving: serving ?? undefined, shouldReturnOnSave: true };
     navigation.navigate('PortionPicker', pickerParams);

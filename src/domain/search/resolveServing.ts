@@ -17,16 +17,18 @@ function hasWords({ words, portion }: PortionOption, typedWords: readonly string
   );
 }
 
-/** Finds the portion with `typedWords`, preferring one whose label has no other word. */
+/** Finds the portion with `typedWords`, preferring a label with no other word, then an own one. */
 function findNamedOption(
   options: readonly PortionOption[],
   typedWords: readonly string[],
 ): PortionOption | undefined {
   const matchingOptions = options.filter((option) => hasWords(option, typedWords));
-  const exactOption = matchingOptions.find(({ words }) =>
+  const exactOptions = matchingOptions.filter(({ words }) =>
     words.every((word) => word === 'my' || typedWords.includes(word)),
   );
-  return exactOption ?? matchingOptions[0];
+  return (
+    exactOptions.find(({ portion }) => portion.isCustom) ?? exactOptions[0] ?? matchingOptions[0]
+  );
 }
 
 /** A food in grams needs a cup or spoon portion, which gives its density. */

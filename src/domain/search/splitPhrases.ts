@@ -24,7 +24,6 @@ function hasAmountAndFood(text: string): boolean {
 }
 
 function isPhraseBoundary(previousText: string, separator: string, nextText: string): boolean {
-  if (isAmountOnly(previousText)) return false;
   if (separator === ' ') return hasAmountAndFood(nextText) && hasAmountAndFood(previousText);
   // An amount alone belongs to the previous food when that has none: "chicken, 150g".
   return hasAmountAndFood(nextText) || (isAmountOnly(nextText) && hasAmountAndFood(previousText));

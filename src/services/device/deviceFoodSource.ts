@@ -4,8 +4,8 @@ import catalogModule from '../../../assets/foods.csv';
 import { openFoodCatalog } from '../../database/catalog/foodCatalog';
 import type { CatalogAsset } from '../../database/catalog/importCatalog';
 import type { SqlDatabase } from '../../database/sqlDatabase';
-import { createFoodSource } from '../createFoodSource';
 import type { FoodSource } from '../foodSource';
+import { createFoodSource } from '../search/createFoodSource';
 import { openSqliteConnection } from './sqliteConnection';
 
 const CATALOG_FILE_NAME = 'catalog.db';
