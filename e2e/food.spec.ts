@@ -59,6 +59,27 @@ test('typing after a tap on Grams replaces the amount', async ({ page }) => {
   await expect(page.getByRole('group', { name: /^212 kcal/ })).toBeVisible();
 });
 
+test('a corrected catalog food is logged with its new portion and values', async ({ page }) => {
+  await openScenario(page, 'empty_day');
+  await tapButton(page, 'Add food');
+  await openPortionPicker(page, 'boiled egg');
+  await tapRadio(page, '2');
+
+  await tapButton(page, 'Edit food');
+  await fillField(page, 'Calories', '150');
+  await tapButton(page, 'Remove portion 1');
+  await tapButton(page, 'Add a portion');
+  await fillField(page, 'Portion 4 name', 'duck egg');
+  await fillField(page, 'Portion 4 size', '70');
+  await tapButton(page, 'Save food');
+  await tapRadio(page, 'Duck egg, 70 g');
+  await tapButton(page, 'Add to lunch');
+
+  await expect(
+    page.getByRole('button', { name: 'Boiled egg, 2 duck eggs · 140 g, 210 kcal' }),
+  ).toBeVisible();
+});
+
 test('Quick add opens with the calorie field focused', async ({ page }) => {
   await openScenario(page, 'empty_day');
   await tapButton(page, 'Add food');

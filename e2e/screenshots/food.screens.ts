@@ -72,8 +72,9 @@ test('own food screens', async ({ page }) => {
   await captureScreen(page, 'food-own-1-empty');
   await tapButton(page, 'Create food');
   await captureScreen(page, 'food-form-1-new');
-  await fillField(page, 'Calories', '950');
-  await fillField(page, 'Fat', '120');
+  await fillField(page, 'Calories', '500');
+  await fillField(page, 'Carbs', '70');
+  await fillField(page, 'Fat', '45');
   await fillField(page, 'Portion 1 size', '2500');
   await tapButton(page, 'Save food');
   await captureScreen(page, 'food-form-2-errors');

@@ -17,7 +17,7 @@ import { NutrientPreviewCard } from './NutrientPreviewCard';
 import { ScheduleFields } from './ScheduleFields';
 import { useFrozenValue } from './useFrozenValue';
 
-const PREVIEW_CARD_HEIGHT = 178;
+const PREVIEW_CARD_HEIGHT = 182;
 
 /** What a screen passes to `ServingEditor` or `QuickAddEditor`. */
 export interface EntryEditorOptions<Output> {

@@ -29,6 +29,6 @@ export function FoodHeading({ name, emoji, summary }: FoodHeadingProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1 },
+  heading: { flexDirection: 'row', gap: 14 },
+  texts: { flex: 1, justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { suggestFoodEmoji } from '../../domain/food/foodEmoji';
 import type { FoodFormValues } from '../../domain/food/foodForm';
 import { FormField } from '../ui/FormField';
 import { PressableScale } from '../ui/PressableScale';
-import { EmojiTile } from '../ui/Tile';
+import { EmojiTile, IconTile } from '../ui/Tile';
 import { EmojiSheet } from './EmojiSheet';
 import { FieldAccessory } from './FieldAccessory';
 
@@ -20,16 +20,19 @@ export function FoodIdentityFields({ hasAutoFocus }: { hasAutoFocus: boolean }):
   return (
     <>
       <View style={styles.row}>
-        <FieldAccessory label="Icon">
+        <FieldAccessory>
           <PressableScale aria-label="Choose an icon" onPress={() => setIsEmojiSheetOpen(true)}>
             <EmojiTile emoji={emoji} size={52} />
+            <View style={styles.editBadge}>
+              <IconTile icon="pencil" size={20} background="primary" foreground="onPrimary" />
+            </View>
           </PressableScale>
         </FieldAccessory>
         <FormField
           control={control}
           name="name"
           label="Name"
-          placeholder="e.g. Overnight oats"
+          placeholder="e.g. Lentil soup"
           autoFocus={hasAutoFocus}
           enterKeyHint="next"
           submitBehavior="submit"
@@ -56,6 +59,7 @@ export function FoodIdentityFields({ hasAutoFocus }: { hasAutoFocus: boolean }):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: 12 },
+  editBadge: { position: 'absolute', right: -3, bottom: -3 },
   name: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   findMismatchedMacroKcal,
   type NutrientFieldValues,
@@ -11,6 +11,9 @@ import { Banner } from '../ui/Banner';
 import { FieldError } from '../ui/FieldError';
 import { NumberField } from '../ui/FormField';
 
+/** Holds a value such as 12.58 at the default text size. The rows wrap for larger text. */
+const MIN_FIELD_WIDTH = 90;
+
 interface NutrientFieldsProps {
   hasAutoFocus?: boolean;
   /** A field before Calories, on the same row. */
@@ -20,6 +23,8 @@ interface NutrientFieldsProps {
 /** The `nutrients` fields of the enclosing form, with a note when kcal and macros disagree. */
 export function NutrientFields({ hasAutoFocus, leadingField }: NutrientFieldsProps): ReactNode {
   const { formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [styles.column, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   const { control } = useFormContext<{ nutrients: NutrientFieldValues }>();
   const { errors, dirtyFields } = useFormState({ control });
   const macroKcal = findMismatchedMacroKcal(useWatch({ control, name: 'nutrients' }));
@@ -27,14 +32,14 @@ export function NutrientFields({ hasAutoFocus, leadingField }: NutrientFieldsPro
   return (
     <>
       <View style={styles.row}>
-        {leadingField ? <View style={styles.column}>{leadingField}</View> : null}
+        {leadingField ? <View style={columnStyle}>{leadingField}</View> : null}
         <NumberField
           control={control}
           name="nutrients.kcal"
           label="Calories"
           unit="kcal"
           autoFocus={hasAutoFocus}
-          style={styles.column}
+          style={columnStyle}
         />
       </View>
       <View style={styles.row}>
@@ -46,7 +51,7 @@ export function NutrientFields({ hasAutoFocus, leadingField }: NutrientFieldsPro
             label={label}
             unit="g"
             placeholder="0"
-            style={styles.column}
+            style={columnStyle}
           />
         ))}
       </View>
@@ -64,6 +69,6 @@ export function NutrientFields({ hasAutoFocus, leadingField }: NutrientFieldsPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 
 const BALANCE_SUFFIXES: Record<EntryStatus, string> = {
   eaten: 'after this',
-  planned: 'after your plan',
+  planned: 'after plan',
 };
 
 interface MacroPreviewProps {
@@ -93,8 +93,8 @@ export function NutrientPreviewCard({ draft, projectedDay }: NutrientPreviewCard
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingTop: 10, paddingBottom: 14 },
-  calories: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  card: { gap: 8, paddingVertical: 14 },
+  calories: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   figure: { flex: 1 },
-  macro: { flex: 1, gap: 4 },
+  macro: { flex: 1, alignSelf: 'flex-start', gap: 4 },
 });

@@ -45,3 +45,7 @@ test.each([
     createNutrients(expectedKcal),
   );
 });
+
+test('projectDaySummary does not count planned entries as both eaten and planned', () => {
+  expect(projectDaySummary(summary, plannedEntry).planned).toEqual(createNutrients(0));
+});

@@ -4,7 +4,7 @@ import { sumNutrients, type Nutrients } from '../nutrition/nutrients';
 
 /**
  * Returns `summary` with `draft` counted as eaten, instead of `replacedEntry` if given. For a
- * planned `draft`, the day's other planned entries count as eaten too.
+ * planned `draft`, the day's other planned entries count as eaten too. Nothing remains planned.
  */
 export function projectDaySummary(
   summary: DaySummary,
@@ -23,5 +23,5 @@ export function projectDaySummary(
     carbG: total.carbG - replaced.carbG,
     fatG: total.fatG - replaced.fatG,
   };
-  return { ...summary, eaten };
+  return { ...summary, eaten, planned: sumNutrients([]) };
 }

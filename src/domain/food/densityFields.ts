@@ -28,7 +28,6 @@ export function createDensityFieldsSchema(
   baseUnit: BaseUnit,
   storedDensity?: NutrientDensity,
 ): z.ZodType<NutrientDensity, NutrientFieldValues> {
-  const referenceText = `${referenceAmount} ${baseUnit}`;
   const maxKcal = scaleNutrient(KCAL_PER_100_RANGE.max, 100, referenceAmount);
   const kcalSchema = createNumberFieldSchema({
     range: { min: 0, max: maxKcal },
@@ -50,6 +49,6 @@ export function createDensityFieldsSchema(
     }))
     .refine(
       hasValidMacroSum,
-      `Protein, carbs and fat can’t add up to more than ${referenceAmount} g per ${referenceText}`,
+      `Protein, carbs and fat can’t add up to more than ${referenceAmount} g`,
     );
 }

@@ -76,7 +76,7 @@ test.each<[string, string, Partial<FoodFormValues>]>([
   ['nutrients.proteinG', 'Enter 0 to 100 g', createNutrientValues('120', '-1')],
   [
     'nutrients',
-    'Protein, carbs and fat can’t add up to more than 100 g per 100 g',
+    'Protein, carbs and fat can’t add up to more than 100 g',
     createNutrientValues('500', '40', '40', '21'),
   ],
   ['servingAmount', 'Enter an amount between 1 and 2000 g', { basis: 'perServing' }],
