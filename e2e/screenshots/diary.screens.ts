@@ -54,14 +54,14 @@ test('Today screens', async ({ page }) => {
   await page.evaluate(multiplyNutrients, 7);
   await page.evaluate(renameBreakfastEntries, LONG_NAME);
   await reloadToday(page);
-  await captureScreen(page, 'today-6-large-numbers');
+  await captureScreen(page, 'today-5-large-numbers');
   await openTab(page, 'Diary');
   await captureScreen(page, 'diary-long-names');
 });
 
 test('empty Today and Diary screens', async ({ page }) => {
   await openScenario(page, 'empty_day');
-  await captureScreen(page, 'today-5-empty');
+  await captureScreen(page, 'today-6-empty');
   await openTab(page, 'Diary');
   await captureScreen(page, 'diary-empty');
   await tapButton(page, 'Day options');
@@ -78,21 +78,21 @@ test('Diary screens', async ({ page }) => {
 
   const firstRow = page.getByTestId('meal-section-breakfast').getByTestId('diary-entry').first();
   await swipeLeft(firstRow);
-  await captureScreen(page, 'diary-4-undo');
+  await captureScreen(page, 'diary-3-undo');
   await tapButton(page, 'Undo');
 
   await tapButton(page, 'Lunch options');
-  await captureScreen(page, 'diary-5-meal-menu');
+  await captureScreen(page, 'diary-4-meal-menu');
   await tapButton(page, /^Copy lunch/);
   await tapCalendarDate(page, / 11 January/);
   await tapCalendarDate(page, / 13 January/);
-  await captureScreen(page, 'diary-6-copy');
+  await captureScreen(page, 'diary-5-copy');
   await tapButton(page, 'Copy to 2 days');
   await tapButton(page, 'Calendar');
-  await captureScreen(page, 'diary-7-calendar');
+  await captureScreen(page, 'diary-6-calendar');
   await tapCalendarDate(page, / 13 January/);
   await page.getByText('Mark lunch eaten').waitFor();
-  await captureScreen(page, 'diary-8-future-day');
+  await captureScreen(page, 'diary-7-future-day');
 
   await tapButton(page, 'Lunch options');
   await tapButton(page, /^Save as a meal/);
@@ -101,7 +101,7 @@ test('Diary screens', async ({ page }) => {
   await fillField(page, 'Meal name', 'Office lunch');
   await tapButton(page, 'Save');
   await tapButton(page, 'Day options');
-  await captureScreen(page, 'diary-9-day-menu');
+  await captureScreen(page, 'diary-8-day-menu');
   await tapButton(page, /^Saved meals/);
   await captureScreen(page, 'diary-saved-meals');
 });

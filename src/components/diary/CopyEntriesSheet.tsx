@@ -66,7 +66,7 @@ export function CopyEntriesSheet(props: CopyEntriesSheetProps): ReactNode {
         onPressDate={toggleDate}
       />
       <Text variant="caption" color="onSurfaceVariant" align="center">
-        On days ahead, it’s planned until you mark it eaten.
+        Food copied to a future day is saved as a plan.
       </Text>
     </Sheet>
   );

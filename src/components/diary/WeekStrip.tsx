@@ -122,7 +122,19 @@ export function WeekStrip(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: 4, paddingVertical: 7, borderRadius: RADII.tile },
-  today: { backgroundColor: colors.surfaceVariant },
-  selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 6,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    borderColor: colors.background,
+  },
+  today: { borderColor: colors.border },
+  selected: {
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.card,
+  },
 }));

@@ -20,7 +20,7 @@ export function CalorieCard({ summary }: { summary: DaySummary }): ReactNode {
   const displayedKcal = Math.abs(remainingKcal);
   const caption = isOverBudget ? 'kcal over' : 'kcal left';
   const plannedKcal = summary.planned.kcal;
-  const plannedText = plannedKcal > 0 ? ` · ${formatNumber(plannedKcal)} planned` : '';
+  const plannedText = plannedKcal > 0 ? ` · ${formatNumber(plannedKcal)}\u00a0planned` : '';
   return (
     <Card variant="main" style={styles.card}>
       <View style={styles.row}>

@@ -11,6 +11,9 @@ import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
+/** A larger label is wider than its card. */
+const MAX_LABEL_FONT_SCALE = 1.8;
+
 function MacroCard({ macro, summary }: { macro: Macro; summary: DaySummary }): ReactNode {
   const formatter = useFormatter();
   const widthClass = useWidthClass();
@@ -25,7 +28,13 @@ function MacroCard({ macro, summary }: { macro: Macro; summary: DaySummary }): R
       style={[styles.card, widthClass === 'compact' && styles.compactCard]}
     >
       <View style={styles.heading}>
-        <Text variant="caption" color="onSurfaceVariant">
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {macro.label}
         </Text>
         <View style={widthClass !== 'narrow' && styles.inlineAmounts}>
