@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } fro
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { removeOverlay, setOverlay, useOverlayStore } from '../../stores/overlayStore';
+import { hideToast } from '../../stores/toastStore';
 import { TRANSITION_MS } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 
@@ -46,6 +47,7 @@ export function Overlay(props: OverlayProps): ReactNode {
   const id = useId();
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     return () => removeOverlay(id);
   }, [id]);
   useLayoutEffect(() => setOverlay(id, <OverlayLayer {...props} />), [id, props]);

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { RADII, SPACING, SPRING_CONFIG, TRANSITION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
@@ -23,6 +24,8 @@ const SHEET_SPRING = { ...SPRING_CONFIG, overshootClamping: true };
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** While true, dismissing the sheet asks for confirmation before `onClose`. */
+  hasUnsavedChanges?: boolean;
   /** Stays visible above the keyboard while `children` scroll. */
   footer?: ReactNode;
   children: ReactNode;
@@ -85,9 +88,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
 
 /** A bottom sheet, open for as long as it is mounted: `{isOpen && <Sheet … />}`. */
 export function Sheet(props: SheetProps): ReactNode {
+  async function requestClose(): Promise<void> {
+    if (!props.hasUnsavedChanges || (await confirmDiscard())) props.onClose();
+  }
   return (
-    <Overlay onDismiss={props.onClose}>
-      <SheetPanel {...props} />
+    <Overlay onDismiss={requestClose}>
+      <SheetPanel {...props} onClose={requestClose} />
     </Overlay>
   );
 }
