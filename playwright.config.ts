@@ -28,7 +28,7 @@ export default defineConfig({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        command: `npm run build:preview && npx expo serve dev --port ${STATIC_PREVIEW_PORT}`,
+        command: `npm run build:preview && npx expo serve dev/dist --port ${STATIC_PREVIEW_PORT}`,
         cwd: __dirname,
         url: STATIC_PREVIEW_URL,
         timeout: 600_000,
