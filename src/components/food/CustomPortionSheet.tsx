@@ -7,7 +7,6 @@ import { UNIT_PORTIONS } from '../../domain/food/serving';
 import { formatPortionTitle } from '../../domain/food/servingText';
 import { useAddCustomPortion } from '../../hooks/foods';
 import { useProfile } from '../../hooks/profile';
-import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -37,10 +36,6 @@ export function CustomPortionSheet({ food, onAdded, onClose }: CustomPortionShee
   });
   const { isDirty } = useFormState({ control });
 
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   async function savePortion(draft: PortionDraft): Promise<void> {
     const portion = { ...draft, id: generateId() };
     const result = await addPortion({ food, portion });
@@ -53,7 +48,8 @@ export function CustomPortionSheet({ food, onAdded, onClose }: CustomPortionShee
   return (
     <Sheet
       title="Your own portions"
-      onClose={handleClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<Button label="Add portion" onPress={handleSubmit(savePortion)} />}
     >
       <Text color="onSurfaceVariant">
