@@ -104,6 +104,8 @@ test.each([
   ['quarter pou', 'Quarter Pounder with Cheese: 1 burger'],
   ['2 big macs', 'Big Mac: 2 burgers'],
   ['2 protein bars', 'Protein bar: 2 bars'],
+  ['extra lean mince', 'Lean beef mince: 1 serving'],
+  ['whole wheat', 'Wholemeal bread: 1 slice'],
   ['whole milk', 'Whole milk: 1 glass'],
 ])('the name in "%s" is not an amount', async (text, expectedResult) => {
   expect(await formatTopResult(text)).toBe(expectedResult);
@@ -119,6 +121,10 @@ test.each([
   '2 slivers cake',
   '2 eggs on toast',
   '2 chicken breasts 300g',
+  '12 inch pizza',
+  '4 cheese pizza',
+  '1 lb 4 oz beef',
+  '2-3 eggs',
   '200g milk',
   '150 rice',
   '3 kg rice',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import type { LocalDate } from '../../domain/dates/localDate';
 import { listEntryIds, type DiaryEntry, type MealSlot } from '../../domain/diary/diaryEntry';
 import { formatFoodNames } from '../../domain/diary/diaryText';
 import type { FoodSnapshot } from '../../domain/diary/foodSnapshot';
@@ -24,6 +25,16 @@ export interface SearchLog {
   undoLastAddition: () => Promise<void>;
 }
 
+/** Returns the entries of `date` that did not exist when the screen first showed that date. */
+function useAddedEntries(date: LocalDate): DiaryEntry[] {
+  const { data: entries, isPlaceholderData } = useDiaryEntries(date);
+  const [baseline, setBaseline] = useState<{ date: LocalDate; entryIds: string[] }>();
+  if (entries === undefined || isPlaceholderData) return [];
+  if (baseline?.date === date) return entries.filter(({ id }) => !baseline.entryIds.includes(id));
+  setBaseline({ date, entryIds: listEntryIds(entries) });
+  return [];
+}
+
 /**
  * Logs to `slot` without leaving the screen, and keeps track of what can be undone. Nothing is
  * logged while `isOutdated`, when the rows on screen belong to an earlier query.
@@ -33,11 +44,8 @@ export function useSearchLog(slot: MealSlot, isOutdated: boolean): SearchLog {
   const logFoods = useLogFoods();
   const logSnapshots = useLogSnapshots();
   const deleteEntries = useDeleteDiaryEntries();
-  const dayEntries = useDiaryEntries(slot.date).data;
-  const [initialIds, setInitialIds] = useState<string[] | null>(null);
+  const addedEntries = useAddedEntries(slot.date);
   const [batches, setBatches] = useState<DiaryEntry[][]>([]);
-  if (dayEntries !== undefined && initialIds === null) setInitialIds(listEntryIds(dayEntries));
-  const addedEntries = dayEntries?.filter(({ id }) => initialIds?.includes(id) === false) ?? [];
 
   function recordAddition(result: WriteResult<DiaryEntry[]>): boolean {
     if (!result.isSuccess) return false;

@@ -39,6 +39,8 @@ const ATTACHED_NUMBER_PATTERN = /^[\d.,/ ]*\d(?=[a-z]{3})/i;
 const PREPARATION_PATTERN = /^(?:chopped|sliced|diced|cubed|grated|shredded) /i;
 /** Captures `eggs` in "eggs on toast". */
 const COUNTED_INGREDIENT_PATTERN = /(\S+s)(?:,| and| with| on) /i;
+/** Captures `egg` in "3 egg omelette", where the number is a size, but not in "3 egg whites". */
+const SIZE_NOUN_PATTERN = /^(egg|bean|cheese|grain|layer|inch) .*[^s]$/i;
 
 function createPortionAmount(quantity: number, words: readonly string[] = []): PortionAmount {
   return { kind: 'portion', quantity, words };
@@ -71,6 +73,11 @@ function parseCount(text: string, pattern: RegExp): Interpretation[] {
   const [, quantityText, foodText = ''] = pattern.exec(text) ?? [];
   if (quantityText === undefined) return [];
   const quantity = parseQuantity(quantityText);
+  const [, sizeNoun] = SIZE_NOUN_PATTERN.exec(foodText) ?? [];
+  if (sizeNoun !== undefined && quantity > 1) {
+    const amount = createPortionAmount(1, tokenizePortion(`${quantityText} ${sizeNoun}`));
+    return [{ amount, foodText }];
+  }
   // "2 eggs on toast" counts eggs, and must not become 2 plates.
   const [, countedWord = ''] = COUNTED_INGREDIENT_PATTERN.exec(foodText) ?? [];
   const words = quantity > 1 ? tokenizePortion(countedWord) : [];

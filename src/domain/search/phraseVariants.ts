@@ -1,7 +1,7 @@
 import type { Amount } from './amount';
 import type { FoodPhrase } from './foodPhrase';
-import { tokenizePortion } from './portionWords';
-import { isStopWord, splitWords } from './tokens';
+import { isPortionNoun, tokenizePortion } from './portionWords';
+import { isStopWord, splitWords, stemWord } from './tokens';
 
 /** Each variant costs a search, so longer texts get none. */
 const MAX_WORD_COUNT = 5;
@@ -25,12 +25,15 @@ export function listRespacedTexts(text: string): string[] {
   return texts;
 }
 
-/** The omitted word of "2 slivers cake" may be the measure, so the food must have that portion. */
+/** Omitted text can belong to the amount, as in "2 slivers cake", so it has to name a portion. */
 function requirePortionWords(amount: Amount | null, omittedText: string): Amount | null {
-  if (amount?.kind !== 'portion') return amount;
-  const canBeMeasure = amount.words.length === 0 || /\d/.test(omittedText);
-  const words = canBeMeasure ? [...amount.words, ...tokenizePortion(omittedText)] : amount.words;
-  return { ...amount, words };
+  const isPlainCount = amount?.kind === 'portion' && amount.words.length === 0;
+  if (!isPlainCount && !/\d/.test(omittedText)) return amount;
+  return {
+    kind: 'portion',
+    quantity: isPlainCount ? amount.quantity : 1,
+    words: tokenizePortion(omittedText),
+  };
 }
 
 /** Returns what to search for when `phrase` finds nothing: each word omitted, then the last alone. */
@@ -39,7 +42,7 @@ export function listSimilarPhrases(phrase: FoodPhrase): FoodPhrase[] {
   if (foodText === '') {
     // The measure in "2 rashers" can also be the food.
     return alternatives
-      .filter((alternative) => alternative.amount !== null && !alternative.foodText.includes(' '))
+      .filter((alternative) => isPortionNoun(stemWord(alternative.foodText.toLowerCase())))
       .map((alternative) => ({ ...alternative, text, alternatives: [] }));
   }
   const words = splitWords(foodText).filter((word) => !isStopWord(word));

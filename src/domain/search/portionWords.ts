@@ -40,6 +40,7 @@ const PORTION_NOUNS = new Set(
 );
 /** These are sizes before one word ("whole pizza"), but not before two ("whole wheat pasta"). */
 const AMBIGUOUS_SIZE_PATTERN = /^(?:whole|double|single) \S+$/i;
+const NAME_START_PATTERN = /^(?:whole (?:wheat|grain|meal)|extra (?!large|small|thick|thin))/i;
 
 export function isSizeWord(token: string): boolean {
   return SIZE_WORDS.has(token);
@@ -51,6 +52,7 @@ export function isPortionNoun(token: string): boolean {
 
 /** Returns how many of the first words of `text` name a portion: sizes, then one noun. */
 function countPortionWords(text: string): number {
+  if (NAME_START_PATTERN.test(text)) return 0;
   if (AMBIGUOUS_SIZE_PATTERN.test(text)) return 1;
   const words = text.toLowerCase().split(' ');
   const tokens = words.map((word) => tokenizePortion(word).join(' '));

@@ -33,8 +33,9 @@ function scoreName({ tokens, headToken }: SearchName, terms: readonly SearchTerm
     const matchedToken = wholeToken ?? tokens.find((token) => token.startsWith(term.prefix));
     if (matchedToken === undefined) continue;
     score += (wholeToken === undefined ? POINTS.prefixes : POINTS.wholeWords) / terms.length;
-    score += POINTS.coverage / Math.max(tokens.length, terms.length);
-    if (matchedToken === headToken) score += POINTS.headToken;
+    const typedShare = wholeToken === undefined ? term.prefix.length / matchedToken.length : 1;
+    score += (typedShare * POINTS.coverage) / Math.max(tokens.length, terms.length);
+    if (matchedToken === headToken) score += typedShare * POINTS.headToken;
   }
   return score;
 }

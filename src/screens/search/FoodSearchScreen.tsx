@@ -10,10 +10,12 @@ import { useFoodReview } from '../../components/search/useFoodReview';
 import { useSearchLog } from '../../components/search/useSearchLog';
 import { Screen } from '../../components/ui/Screen';
 import { useFoodSearch } from '../../hooks/foodSearch';
+import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
 export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'>): ReactNode {
   const slot = route.params;
+  useSlotRollover(slot, (currentSlot) => navigation.setParams(currentSlot));
   const [text, setText] = useState('');
   const query = useFoodSearch(text, slot.meal);
   const isOutdated = query.isFetching && query.data !== undefined;

@@ -8,12 +8,14 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useRecentFoods } from '../../hooks/foodSearch';
+import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
 const SKELETON_HEIGHT = 480;
 
 export function RecentFoodsScreen({ navigation, route }: ScreenProps<'RecentFoods'>): ReactNode {
   const { slot } = route.params;
+  useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
   const query = useRecentFoods();
   const log = useSearchLog(slot, query.isFetching);
 
