@@ -8,7 +8,7 @@ import { selectRecording } from '../../src/database/recordingRepository';
 import { createSqlDatabase } from '../../src/database/sqlDatabase';
 import { BACKUP_VERSION } from '../../src/domain/backup/backupFormat';
 import { exportText, restoreText } from '../backupSteps';
-import { openNodeConnection } from '../createTestDatabase';
+import { createTestDatabase, openNodeConnection } from '../createTestDatabase';
 import { createTestServices } from '../createTestServices';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 
@@ -32,6 +32,13 @@ test('the current database and export versions have fixtures', () => {
   expect(readdirSync(FIXTURE_DIRECTORY)).toEqual(
     expect.arrayContaining([`database-v${MIGRATIONS.length}.db`, `export-v${BACKUP_VERSION}.json`]),
   );
+});
+
+test('a migrated version 1 database has the schema of a new one', async () => {
+  const sql = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+  const { database } = await openDatabaseFixture();
+
+  expect(await database.selectRows(sql)).toEqual(await createTestDatabase().selectRows(sql));
 });
 
 describe.each([
