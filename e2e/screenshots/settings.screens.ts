@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { chooseExport, downloadExport } from '../backupSteps';
-import { fillField, openScenario, tapButton, tapRadio, test } from '../fixtures';
+import { fillField, openScenario, openTab, tapButton, tapRadio, test } from '../fixtures';
 import { captureScreen, scrollToEnd } from './captureScreen';
 
 /** Holds the database's mutex, so that an operation stays in progress. Returns its release. */
@@ -15,6 +15,7 @@ async function lockDatabase(page: Page) {
 
 test('settings screens', async ({ page }) => {
   await openScenario(page, 'empty_day');
+  await page.getByText('kcal left').waitFor();
   await tapButton(page, 'Settings');
   await captureScreen(page, 'settings-1-top');
   await tapButton(page, /^Goal weight/);
@@ -75,4 +76,14 @@ test('export, restore and deletion screens', async ({ page }) => {
   await releaseDatabase();
   await page.getByText('Your data is restored').waitFor();
   await captureScreen(page, 'settings-data-8-restored');
+  await page.getByText('Your data is restored').waitFor({ state: 'hidden' });
+
+  await openTab(page, 'Activity');
+  await tapButton(page, 'Start run');
+  await tapButton(page, 'Minimise');
+  await openTab(page, 'Today');
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Restore from an export');
+  await page.getByText('Finish your run or walk first').waitFor();
+  await captureScreen(page, 'settings-data-9-restore-recording');
 });

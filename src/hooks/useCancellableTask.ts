@@ -10,8 +10,8 @@ type TaskResult<Output> =
   | { status: 'cancelled' };
 
 interface CancellableTask {
-  /** In [0, 1] while a task runs, otherwise null. */
-  progress: number | null;
+  /** A whole number while a task runs, which limits it to 100 renders. Otherwise null. */
+  percentage: number | null;
   runTask: <Output>(
     operation: (onProgress: ProgressListener) => Promise<Output>,
   ) => Promise<TaskResult<Output>>;
@@ -20,7 +20,7 @@ interface CancellableTask {
 
 /** Runs one long operation at a time while the screen stays responsive. Unmounting cancels it. */
 export function useCancellableTask(): CancellableTask {
-  const [progress, setProgress] = useState<number | null>(null);
+  const [percentage, setPercentage] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -33,7 +33,7 @@ export function useCancellableTask(): CancellableTask {
 
     async function reportProgress(fraction: number): Promise<void> {
       if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
-        setProgress(fraction);
+        setPercentage(Math.floor(fraction * 100));
         await new Promise((resolve) => setTimeout(resolve, 0));
         lastYieldTime = performance.now();
       }
@@ -41,14 +41,14 @@ export function useCancellableTask(): CancellableTask {
       if (signal.aborted) throw new Error('Task was cancelled');
     }
 
-    setProgress(0);
+    setPercentage(0);
     const result = await operation(reportProgress).then<TaskResult<Output>, TaskResult<Output>>(
       (data) => ({ status: 'success', data }),
       (error: unknown) => (signal.aborted ? { status: 'cancelled' } : { status: 'error', error }),
     );
-    setProgress(null);
+    setPercentage(null);
     return result;
   }
 
-  return { progress, runTask, cancelTask: () => controllerRef.current?.abort() };
+  return { percentage, runTask, cancelTask: () => controllerRef.current?.abort() };
 }

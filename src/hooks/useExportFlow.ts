@@ -12,7 +12,7 @@ export type ExportState =
 
 interface ExportFlow {
   state: ExportState;
-  progress: number | null;
+  percentage: number | null;
   startExport: () => Promise<void>;
   cancelExport: () => void;
   shareFile: (file: CachedFile) => Promise<void>;
@@ -21,7 +21,7 @@ interface ExportFlow {
 export function useExportFlow(): ExportFlow {
   const services = useServices();
   const queryClient = useQueryClient();
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { percentage, runTask, cancelTask } = useCancellableTask();
   const [state, setState] = useState<ExportState>({ step: 'idle' });
 
   async function shareFile(file: CachedFile): Promise<void> {
@@ -47,5 +47,5 @@ export function useExportFlow(): ExportFlow {
     await shareFile(result.data);
   }
 
-  return { state, progress, startExport, cancelExport: cancelTask, shareFile };
+  return { state, percentage, startExport, cancelExport: cancelTask, shareFile };
 }

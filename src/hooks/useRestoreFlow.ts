@@ -16,7 +16,7 @@ export type RestoreState =
 
 interface RestoreFlow {
   state: RestoreState;
-  progress: number | null;
+  percentage: number | null;
   /** Picks a file and validates all of it, without changing any record. */
   chooseFile: () => Promise<void>;
   /** Restores the file that `chooseFile` validated. */
@@ -26,7 +26,7 @@ interface RestoreFlow {
 
 export function useRestoreFlow(): RestoreFlow {
   const services = useServices();
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { percentage, runTask, cancelTask } = useCancellableTask();
   const [state, setState] = useState<RestoreState>({ step: 'idle' });
 
   function showFailure(error: unknown): void {
@@ -57,5 +57,5 @@ export function useRestoreFlow(): RestoreFlow {
     showToast({ message: 'Your data is restored' });
   }
 
-  return { state, progress, chooseFile, restoreFile, cancelTask };
+  return { state, percentage, chooseFile, restoreFile, cancelTask };
 }

@@ -34,7 +34,7 @@ export function RecordCountsCard({ counts }: { counts: RecordCounts }): ReactNod
       <View style={styles.grid}>
         {COLLECTIONS.map(({ name, label, icon, color }) => (
           <View key={name} style={styles.cell}>
-            <IconTile icon={icon} size={36} foreground={color} />
+            <IconTile icon={icon} size={32} foreground={color} />
             <Stat label={label} value={formatNumber(counts[name])} />
           </View>
         ))}
@@ -58,5 +58,5 @@ export function StoredRecordsCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 16 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-  cell: { flexGrow: 1, minWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  cell: { flexGrow: 1, minWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

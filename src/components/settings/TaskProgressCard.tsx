@@ -7,13 +7,12 @@ import { Text } from '../ui/Text';
 
 interface TaskProgressCardProps {
   label: string;
-  /** In [0, 1]. */
-  fraction: number;
+  percentage: number;
   onCancel: () => void;
 }
 
-export function TaskProgressCard({ label, fraction, onCancel }: TaskProgressCardProps): ReactNode {
-  const percentage = Math.floor(fraction * 100);
+export function TaskProgressCard(props: TaskProgressCardProps): ReactNode {
+  const { label, percentage, onCancel } = props;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -33,7 +32,7 @@ export function TaskProgressCard({ label, fraction, onCancel }: TaskProgressCard
         </View>
         <Button label="Cancel" variant="tonal" size="small" onPress={onCancel} />
       </View>
-      <ProgressBar fraction={fraction} color="primary" />
+      <ProgressBar fraction={percentage / 100} color="primary" />
     </Card>
   );
 }

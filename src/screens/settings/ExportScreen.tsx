@@ -32,7 +32,7 @@ function ExportIntro({ state }: { state: ExportState }): ReactNode {
       icon="checkmark-circle"
       tone="success"
       title="Your export is ready"
-      message="Keep it somewhere other than this phone."
+      message="Keep a copy off this phone."
     />
   ) : (
     <PageIntro
@@ -45,11 +45,11 @@ function ExportIntro({ state }: { state: ExportState }): ReactNode {
 
 export function ExportScreen(): ReactNode {
   const hasUnsavedActivity = useHasUnsavedActivity();
-  const { state, progress, startExport, cancelExport, shareFile } = useExportFlow();
+  const { state, percentage, startExport, cancelExport, shareFile } = useExportFlow();
 
   function renderFooter(): ReactNode {
-    if (progress !== null) {
-      return <TaskProgressCard label="Exporting" fraction={progress} onCancel={cancelExport} />;
+    if (percentage !== null) {
+      return <TaskProgressCard label="Exporting" percentage={percentage} onCancel={cancelExport} />;
     }
     return state.step === 'ready' ? (
       <Button label="Share again" icon="share-outline" onPress={() => shareFile(state.file)} />

@@ -8,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useHasUnsavedActivity } from '../../hooks/backup';
 import { useProfileQuery } from '../../hooks/profile';
 import { useRestoreFlow } from '../../hooks/useRestoreFlow';
+import type { ScreenProps } from '../../navigation/routeParams';
 import { requestConfirmation } from '../../stores/confirmationStore';
 
 const REPLACE_CONFIRMATION = {
@@ -17,19 +18,19 @@ const REPLACE_CONFIRMATION = {
   isDestructive: true,
 };
 
-export function RestoreScreen(): ReactNode {
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactNode {
   const hasProfile = useProfileQuery().data !== null;
   const hasUnsavedActivity = useHasUnsavedActivity();
-  const { state, progress, chooseFile, restoreFile, cancelTask } = useRestoreFlow();
+  const { state, percentage, chooseFile, restoreFile, cancelTask } = useRestoreFlow();
 
   async function confirmRestore(): Promise<void> {
     if (!hasProfile || (await requestConfirmation(REPLACE_CONFIRMATION))) await restoreFile();
   }
 
   function renderFooter(): ReactNode {
-    if (progress !== null) {
+    if (percentage !== null) {
       const label = state.step === 'restoring' ? 'Restoring your data' : 'Checking the file';
-      return <TaskProgressCard label={label} fraction={progress} onCancel={cancelTask} />;
+      return <TaskProgressCard label={label} percentage={percentage} onCancel={cancelTask} />;
     }
     if (state.step !== 'checked') {
       return <Button label="Choose a file" icon="folder-open-outline" onPress={chooseFile} />;
@@ -43,8 +44,9 @@ export function RestoreScreen(): ReactNode {
   }
 
   if (hasUnsavedActivity) {
+    const openActivityTab = (): void => navigation.popTo('Tabs', { screen: 'Activity' });
     return (
-      <Screen title="Restore">
+      <Screen title="Restore" footer={<Button label="Go to Activity" onPress={openActivityTab} />}>
         <PageIntro icon="walk" tone="warning" {...ACTIVE_RECORDING_TEXT} />
         <RestoreSteps />
       </Screen>
