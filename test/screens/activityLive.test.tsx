@@ -71,7 +71,7 @@ test('losing location access during a walk shows a warning', async () => {
   act(() => operatingSystem.emitForeground());
   await flushUpdates();
 
-  expect(screen.getByText('Your route isn’t being recorded')).toBeOnTheScreen();
+  expect(screen.getByText('Precise location is off')).toBeOnTheScreen();
 });
 
 test('recording continues on the tabs, and the bar leads back', async () => {

@@ -31,8 +31,8 @@ export function LiveNotice({
     <Banner
       tone="warning"
       icon="location"
-      title="Your route isn’t being recorded"
-      message="Oatmile can’t get your precise location."
+      title="Precise location is off"
+      message="Turn it on to keep measuring your route."
       onPress={() => navigation.replace('LocationAccess', { type })}
     />
   );

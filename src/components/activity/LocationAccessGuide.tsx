@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocationAccess } from '../../services/locationTracker';
-import { TONES, type Tone } from '../../theme/colors';
+import type { Tone } from '../../theme/colors';
+import { PageIntro } from '../settings/PageIntro';
 import type { IconName } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
 import { IconTile } from '../ui/Tile';
 
 interface Guide {
@@ -69,17 +69,10 @@ const PRIVACY_FACTS: readonly Guide[] = [
 ];
 
 export function LocationAccessGuide({ access }: { access: LocationAccess }): ReactNode {
-  const { icon, tone, title, message } = GUIDES[access];
   return (
     <>
       <View style={styles.introduction}>
-        <IconTile icon={icon} size={88} {...TONES[tone]} />
-        <Text role="heading" variant="title" align="center" style={styles.title}>
-          {title}
-        </Text>
-        <Text color="onSurfaceVariant" align="center">
-          {message}
-        </Text>
+        <PageIntro {...GUIDES[access]} />
       </View>
       <ListCard>
         {PRIVACY_FACTS.map((fact) => (
@@ -96,12 +89,5 @@ export function LocationAccessGuide({ access }: { access: LocationAccess }): Rea
 }
 
 const styles = StyleSheet.create({
-  introduction: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-    padding: 12,
-  },
-  title: { marginTop: 12 },
+  introduction: { flexGrow: 1, justifyContent: 'center' },
 });
