@@ -5,6 +5,8 @@ import { PROJECT_ROOT, runCommand } from './runCommand';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist');
 const PLATFORMS = ['ios', 'android'] as const;
+/** The Hermes compiler has no build for Linux on Arm. */
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_MB = 7;
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|test|e2e|bench|catalog|scripts)\/|\.test\.tsx?$/;
@@ -24,6 +26,10 @@ function checkBundle(platform: string, bundlePath: string): void {
   const developmentModules = sources.filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source));
   assert.deepEqual(developmentModules, []);
 
+  if (!HAS_HERMES_COMPILER) {
+    console.log(`${platform}: bytecode size is not checked on ${process.arch}`);
+    return;
+  }
   assert.equal(path.extname(bundlePath), '.hbc');
   const sizeMb = statSync(path.join(OUTPUT_DIRECTORY, bundlePath)).size / BYTES_PER_MB;
   assert(
@@ -45,8 +51,9 @@ function checkAssets(): void {
 
 /** Exports both platforms, and checks their modules, size and assets. */
 export function checkBundles(): void {
-  const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runCommand('expo', ['export', ...platformFlags, '--source-maps', '--dump-assetmap']);
+  const flags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  if (!HAS_HERMES_COMPILER) flags.push('--no-bytecode');
+  runCommand('expo', ['export', ...flags, '--source-maps', '--dump-assetmap']);
   const { fileMetadata } = readOutputJson<ExportMetadata>('metadata.json');
   for (const platform of PLATFORMS) checkBundle(platform, fileMetadata[platform].bundle);
   checkAssets();

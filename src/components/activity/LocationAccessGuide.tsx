@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocationAccess } from '../../services/locationTracker';
 import type { Tone } from '../../theme/colors';
-import { PageIntro } from '../settings/PageIntro';
+import { PageIntro } from '../ui/PageIntro';
 import type { IconName } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';

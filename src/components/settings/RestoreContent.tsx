@@ -5,7 +5,7 @@ import type { RestoreState } from '../../hooks/useRestoreFlow';
 import { Banner } from '../ui/Banner';
 import { ListCard } from '../ui/ListCard';
 import { FileCard } from './FileCard';
-import { PageIntro } from './PageIntro';
+import { PageIntro } from '../ui/PageIntro';
 import { RecordCountsCard } from './RecordCountsCard';
 import { describeRestoreError } from './restoreErrorTexts';
 import { SettingsRow } from './SettingsRow';

@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { parseDecimal, type NumberFieldSchema } from '../../domain/numbers/numberField';
 import { convertToMetric, type UnitSystem } from '../../domain/units/units';
 import { useDisplayUnits, useProfile } from '../../hooks/profile';
-import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
 import type { Write } from '../../hooks/useWrite';
@@ -48,14 +47,11 @@ export function VolumeSheet(props: VolumeSheetProps): ReactNode {
     if (result.isSuccess) onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<Button label={submitLabel} onPress={submitForm} />}
     >
       <NumberField

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { version } from '../../../package.json';
 import { Footnote } from '../../components/settings/Footnote';
-import { PageIntro } from '../../components/settings/PageIntro';
+import { PageIntro } from '../../components/ui/PageIntro';
 import { SettingsGroup } from '../../components/settings/SettingsGroup';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { ListCard } from '../../components/ui/ListCard';

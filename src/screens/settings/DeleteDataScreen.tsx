@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PageIntro } from '../../components/settings/PageIntro';
+import { PageIntro } from '../../components/ui/PageIntro';
 import { StoredRecordsCard } from '../../components/settings/RecordCountsCard';
 import { useLastExportText } from '../../components/settings/useLastExportText';
 import { Banner } from '../../components/ui/Banner';

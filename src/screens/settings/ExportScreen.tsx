@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FileCard } from '../../components/settings/FileCard';
 import { Footnote } from '../../components/settings/Footnote';
-import { PageIntro } from '../../components/settings/PageIntro';
+import { PageIntro } from '../../components/ui/PageIntro';
 import { StoredRecordsCard } from '../../components/settings/RecordCountsCard';
 import { TaskProgressCard } from '../../components/settings/TaskProgressCard';
 import { Banner } from '../../components/ui/Banner';

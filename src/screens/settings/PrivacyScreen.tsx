@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PageIntro } from '../../components/settings/PageIntro';
+import { PageIntro } from '../../components/ui/PageIntro';
 import { SettingsGroup } from '../../components/settings/SettingsGroup';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { Screen } from '../../components/ui/Screen';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PageIntro } from '../../components/settings/PageIntro';
+import { PageIntro } from '../../components/ui/PageIntro';
 import { RestoreContent, RestoreSteps } from '../../components/settings/RestoreContent';
 import { ACTIVE_RECORDING_TEXT } from '../../components/settings/restoreErrorTexts';
 import { TaskProgressCard } from '../../components/settings/TaskProgressCard';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from '../../theme/colors';
 import { Logo } from '../app/Logo';
-import type { IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { IconTile } from '../ui/Tile';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+import { IconTile } from './Tile';
 
 const GRAPHIC_SIZE = 72;
 
