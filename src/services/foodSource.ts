@@ -5,7 +5,7 @@ import type { FoodMatch } from '../domain/search/foodMatch';
 export interface FoodSource {
   /** Takes a few seconds on the first launch, while the catalog is imported. */
   waitUntilReady: () => Promise<void>;
-  /** Returns the foods that contain every word of `text`, the best first. */
+  /** Returns the foods that contain every word of `text`, allowing for typos, the best first. */
   searchFoods: (text: string) => Promise<FoodMatch[]>;
   /** Whether `text` is the whole name or an alias of a food. */
   hasFoodName: (text: string) => Promise<boolean>;

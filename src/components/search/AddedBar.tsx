@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import { sumNutrients } from '../../domain/nutrition/nutrients';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStackNavigation } from '../../navigation/stack';
-import { RADII } from '../../theme/metrics';
+import { BUTTON_HEIGHT, RADII } from '../../theme/metrics';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 import type { SearchLog } from './useSearchLog';
 
@@ -20,9 +23,17 @@ export function AddedBar({ log }: { log: SearchLog }): ReactNode {
   const summary = `${addedEntries.length} ${verb} · ${kcalText}`;
   return (
     <View style={styles.bar}>
-      <Button label="Undo" variant="tonal" onPress={log.undoLastAddition} />
+      <PressableScale aria-label="Undo" onPress={log.undoLastAddition} style={styles.undo}>
+        <Icon name="arrow-undo-outline" />
+        <Text variant="tabLabel">Undo</Text>
+      </PressableScale>
       <View style={styles.total}>
-        <Text variant="bodyStrong" color="onPrimary" style={styles.summary}>
+        <Text
+          variant="bodyStrong"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.figure}
+          style={styles.summary}
+        >
           {summary}
         </Text>
         <Button label="Done" onPress={() => navigation.popToTop()} style={styles.done} />
@@ -33,6 +44,13 @@ export function AddedBar({ log }: { log: SearchLog }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', gap: 8 },
+  undo: {
+    width: BUTTON_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+    backgroundColor: colors.surfaceVariant,
+  },
   total: {
     flex: 1,
     flexDirection: 'row',
@@ -40,5 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primary,
   },
   summary: { flex: 1, alignSelf: 'center', paddingLeft: 16, paddingVertical: 6 },
-  done: { paddingHorizontal: 18 },
+  done: { paddingHorizontal: 16 },
 }));

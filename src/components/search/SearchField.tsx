@@ -39,7 +39,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={QUERY_MAX_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.figure}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         style={styles.input}

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { FoodCatalog } from '../../database/catalog/foodCatalog';
 import {
   selectChangeCount,
@@ -40,11 +41,14 @@ export function createPersonalIndexReader(
   catalog: FoodCatalog,
 ): () => Promise<PersonalIndex> {
   let cache: { changeCount: number; index: PersonalIndex } | null = null;
-  return async function readPersonalIndex() {
-    const changeCount = await selectChangeCount(database);
-    if (cache?.changeCount === changeCount) return cache.index;
-    const index = await buildPersonalIndex(database, catalog);
-    cache = { changeCount, index };
-    return index;
-  };
+  // Keystrokes that arrive during a rebuild wait for it instead of starting their own.
+  const mutex = new Mutex();
+  return () =>
+    mutex.runExclusive(async () => {
+      const changeCount = await selectChangeCount(database);
+      if (cache?.changeCount !== changeCount) {
+        cache = { changeCount, index: await buildPersonalIndex(database, catalog) };
+      }
+      return cache.index;
+    });
 }
