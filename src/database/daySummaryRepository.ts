@@ -13,24 +13,28 @@ export async function selectDaySummaries(
   dayCount: number,
 ): Promise<DaySummary[]> {
   const dateRange = [startDate, addDays(startDate, dayCount - 1)];
-  const entries = await executor.selectRows<Pick<DiaryEntry, 'date' | 'status'> & Nutrients>(
-    'SELECT date, status, kcal, proteinG, carbG, fatG FROM diaryEntry WHERE date BETWEEN ? AND ?',
-    dateRange,
-  );
-  const exerciseTotals = await executor.selectRows<{ date: LocalDate; kcal: number }>(
-    `SELECT date, sum(round(kcal)) AS kcal FROM activity
-     WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
-    dateRange,
-  );
-  const targetRows = await executor.selectRows<DailyTargets>(
-    'SELECT * FROM dailyTargets WHERE effectiveDate BETWEEN ? AND ?',
-    dateRange,
-  );
+  // Queued together, so that other screens' statements do not run between them.
+  const [entries, exerciseTotals, initialTargets, targetRows] = await Promise.all([
+    executor.selectRows<Pick<DiaryEntry, 'date' | 'status'> & Nutrients>(
+      'SELECT date, status, kcal, proteinG, carbG, fatG FROM diaryEntry WHERE date BETWEEN ? AND ?',
+      dateRange,
+    ),
+    executor.selectRows<{ date: LocalDate; kcal: number }>(
+      `SELECT date, sum(round(kcal)) AS kcal FROM activity
+       WHERE state = 'saved' AND date BETWEEN ? AND ? GROUP BY date`,
+      dateRange,
+    ),
+    selectTargets(executor, startDate),
+    executor.selectRows<DailyTargets>(
+      'SELECT * FROM dailyTargets WHERE effectiveDate BETWEEN ? AND ?',
+      dateRange,
+    ),
+  ]);
   const targetsByEffectiveDate = new Map(
     targetRows.map(({ effectiveDate, ...nutrients }) => [effectiveDate, nutrients]),
   );
 
-  let targets = await selectTargets(executor, startDate);
+  let targets = initialTargets;
   const summaries: DaySummary[] = [];
   for (const date of listDates(startDate, dayCount)) {
     targets = targetsByEffectiveDate.get(date) ?? targets;

@@ -35,16 +35,21 @@ export function DiaryScreen(): ReactNode {
       }
     >
       <WeekStrip />
-      <QueryView query={summaryQuery} skeletonHeight={78}>
-        {(summary) => <DaySummaryCard summary={summary} />}
-      </QueryView>
-      <QueryView query={dayQuery} skeletonHeight={420}>
-        {(day) => (
-          <DaySections date={day.date}>
-            {MEALS.map((meal) => (
-              <MealSection key={meal} day={day} meal={meal} />
-            ))}
-          </DaySections>
+      <QueryView query={summaryQuery} skeletonHeight={508}>
+        {(summary) => (
+          <>
+            <DaySummaryCard summary={summary} />
+            {/* Nested, because the card's height varies: rows shown before it would shift. */}
+            <QueryView query={dayQuery} skeletonHeight={420}>
+              {(day) => (
+                <DaySections date={day.date}>
+                  {MEALS.map((meal) => (
+                    <MealSection key={meal} day={day} meal={meal} />
+                  ))}
+                </DaySections>
+              )}
+            </QueryView>
+          </>
         )}
       </QueryView>
     </TabScreen>
