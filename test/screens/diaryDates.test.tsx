@@ -73,3 +73,24 @@ test('after resuming past midnight, an entry goes to the new day, not the select
 
   expect(await selectEntryDates(services)).toEqual(['2027-01-10']);
 });
+
+test('Food Search logs to the new day when it stays open overnight', async () => {
+  const services = await renderToday();
+  await pressButton('Add food');
+
+  await resumeAppAt(services, '2027-01-10T07:00');
+  await submitQuickAdd();
+
+  expect(await selectEntryDates(services)).toEqual(['2027-01-10']);
+});
+
+test('Food Search for an earlier date keeps that date overnight', async () => {
+  const services = await renderToday();
+  await pressControl('radio', /^Monday/);
+  await pressButton('Add food');
+
+  await resumeAppAt(services, '2027-01-10T07:00');
+  await submitQuickAdd();
+
+  expect(await selectEntryDates(services)).toEqual(['2027-01-04']);
+});
