@@ -7,9 +7,9 @@ import type { SqlExecutor } from './sqlConnection';
 const OWN_COLUMNS = ['id', 'date', 'meal', 'status', 'createdAt'] as const;
 const ENTRY_COLUMNS = [...OWN_COLUMNS, ...SNAPSHOT_COLUMNS];
 
-export type DiaryEntryRow = Pick<DiaryEntry, (typeof OWN_COLUMNS)[number]> & SnapshotRow;
+type DiaryEntryRow = Pick<DiaryEntry, (typeof OWN_COLUMNS)[number]> & SnapshotRow;
 
-export function decodeDiaryEntry(row: DiaryEntryRow): DiaryEntry {
+function decodeDiaryEntry(row: DiaryEntryRow): DiaryEntry {
   const { id, date, meal, status, createdAt } = row;
   return { id, date, meal, status, createdAt, ...decodeSnapshot(row) };
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { createMealNameFormSchema, type SavedMeal } from '../../domain/diary/savedMeal';
 import { useSavedMeals } from '../../hooks/savedMeals';
-import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import type { Write } from '../../hooks/useWrite';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
@@ -31,14 +30,11 @@ export function MealNameSheet({ title, meal, onSave, onClose }: MealNameSheetPro
     if (result.isSuccess) onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<Button label="Save" isDisabled={isSubmitting} onPress={submitName} />}
     >
       <FormField
