@@ -25,6 +25,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   testEnvironment: '<rootDir>/test/environment.js',
   testMatch: ['**/*.test.ts?(x)'],
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

@@ -12,6 +12,7 @@ import { useLayoutStore } from '../stores/layoutStore';
 import { RADII, SHADOWS } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useTheme';
 import type { TabParams } from './routeParams';
+import { TabBarBackdrop } from './TabBarBackdrop';
 import { TabList } from './TabList';
 
 /** Below this window width, the margins and the plus button shrink so that the labels fit. */
@@ -49,6 +50,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         { paddingHorizontal: margin, paddingBottom: Math.max(insets.bottom, 10) },
       ]}
     >
+      <TabBarBackdrop />
       <RecordingBar />
       <View style={[styles.row, { gap }]}>
         <TabList selectedIndex={state.index} onSelect={selectTab} />

@@ -22,10 +22,10 @@ export function Figure(props: FigureProps): ReactNode {
   const { value, unit, variant = 'figure', color, isTabular } = props;
   return (
     <Text variant={variant} color={color} isTabular={isTabular}>
-      {value}
+      {unit && !unit.startsWith('/') ? `${value} ` : value}
       {unit ? (
         <Text variant={UNIT_VARIANTS[variant]} color="onSurfaceVariant">
-          {unit.startsWith('/') ? unit : ` ${unit}`}
+          {unit}
         </Text>
       ) : null}
     </Text>
