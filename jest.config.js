@@ -28,7 +28,7 @@ module.exports = {
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': 'babel-jest', '\\.csv$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGE_PATTERNS.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
