@@ -44,7 +44,7 @@ test('a swipe deletes a weigh-in and Undo restores it', async ({ page }) => {
   await openScenario(page, 'one_month');
   await openTab(page, 'Progress');
   await tapButton(page, 'History');
-  const todayRow = page.getByRole('button', { name: /kg, Today/ });
+  const todayRow = page.getByRole('button', { name: /kg Today/ });
 
   await swipeLeft(todayRow);
   await expect(todayRow).toBeHidden();

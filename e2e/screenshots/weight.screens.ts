@@ -42,10 +42,10 @@ test('weight: progress, form and history', async ({ page }) => {
   await scrollToEnd(page);
   await captureScreen(page, 'weight-a4-recent');
   await tapButton(page, 'History');
-  await swipeLeft(page.getByRole('button', { name: /kg, Yesterday/ }));
+  await swipeLeft(page.getByRole('button', { name: /kg Yesterday/ }));
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureScreen(page, 'weight-a5-history');
-  await tapButton(page, /kg, Today/);
+  await tapButton(page, /kg Today/);
   await captureScreen(page, 'weight-a6-edit');
   await tapButton(page, /^Date/);
   await captureScreen(page, 'weight-a7-calendar');
@@ -116,10 +116,10 @@ test('weight: import', async ({ page }) => {
 test('weight: no entries and only old entries', async ({ page }) => {
   await openScenario(page, 'empty_day');
   await openTab(page, 'Progress');
-  await tapButton(page, /kg, Today/);
+  await tapButton(page, /kg Today/);
   await tapButton(page, 'Delete weigh-in');
   await page.getByText(/deleted$/).waitFor();
-  await page.getByRole('button', { name: 'Add a weigh-in' }).scrollIntoViewIfNeeded();
+  await scrollToHeading(page, 'Calories');
   await captureScreen(page, 'weight-d2-no-entries');
   await tapButton(page, /^Import weight history/);
   await chooseCsvFile(page, ['Date,Weight (kg)', ...createWeeklyRows('2026-10-20')]);

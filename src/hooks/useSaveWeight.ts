@@ -13,7 +13,7 @@ type SaveWeight = (
   nearbyEntries: readonly WeightEntry[],
 ) => Promise<WeightChangeOutcome | null>;
 
-/** Saves a weight in place of any `editedEntry`, after confirming a large change or a replacement. */
+/** Saves a weight in place of any `editedEntry`. Confirms a large change and a replacement. */
 export function useSaveWeight(editedEntry: WeightEntry | undefined): SaveWeight {
   const { haptics } = useServices();
   const { unit, formatWeight, formatShortDate } = useWeightFormatter();

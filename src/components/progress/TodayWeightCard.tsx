@@ -18,6 +18,8 @@ import { Text } from '../ui/Text';
 import { BMI_LABELS } from './bmiCategories';
 
 const CARD_HEIGHT = 104;
+/** At a larger scale, `Underweight` is wider than the card on a narrow phone. */
+const MAX_BMI_FONT_SCALE = 1.3;
 
 function LatestWeight({ entry }: { entry: WeightEntry }): ReactNode {
   const { formatNumber } = useFormatter();
@@ -26,7 +28,7 @@ function LatestWeight({ entry }: { entry: WeightEntry }): ReactNode {
   return (
     <View>
       <Figure value={formatWeightValue(entry.weightKg)} unit={unit.symbol} />
-      <Text variant="caption" color="onSurfaceVariant">
+      <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BMI_FONT_SCALE}>
         {`BMI ${formatNumber(bmi, 1)} · ${BMI_LABELS[classifyBmi(bmi)]}`}
       </Text>
     </View>

@@ -22,26 +22,23 @@ interface WeightEntryRowProps {
 export function WeightEntryRow({ entry, previousEntry }: WeightEntryRowProps): ReactNode {
   const navigation = useStackNavigation();
   const deleteEntry = useDeleteWeightWithUndo();
-  const { unit, formatWeight, formatChangeValue } = useWeightFormatter();
+  const { unit, formatWeight } = useWeightFormatter();
   const dateText = useFormatter().formatRelativeDate(entry.date, useToday());
-  const weightText = formatWeight(entry.weightKg);
   const changeKg = previousEntry
     ? calculateDisplayedChangeKg(previousEntry.weightKg, entry.weightKg, unit)
     : null;
-  const changeText = changeKg === null ? '' : `, ${formatChangeValue(changeKg)} ${unit.symbol}`;
 
   return (
     <SwipeToDelete key={entry.id} onDelete={() => deleteEntry(entry)}>
       {(actionProps) => (
         <PressableScale
           {...actionProps}
-          aria-label={`${weightText}, ${dateText}${changeText}`}
           accessibilityHint="Edits this weigh-in"
           onPress={() => navigation.navigate('EditWeight', { entry })}
           style={styles.row}
         >
           <View style={styles.texts}>
-            <Text variant="heading">{weightText}</Text>
+            <Text variant="heading">{formatWeight(entry.weightKg)}</Text>
             <Text variant="caption" color="onSurfaceVariant">
               {dateText}
             </Text>

@@ -9,7 +9,7 @@ export const GOAL_NOTES: Partial<Record<GoalForecast['kind'] | GoalProgress['sta
   noRate: 'Your weekly rate and goal date need 3 recent weigh-ins, spread over at least 2 weeks.',
   notApproaching: 'Your goal date will appear once your trend is heading towards your goal.',
   tooDistant: 'At this pace your goal is more than 2 years away, too far to put a date on.',
-  maintaining: 'You’re keeping close to your goal weight. Nicely done.',
+  maintaining: 'Your goal is to keep your weight, and you’re on track.',
 };
 
 function getMonthPart(date: LocalDate): string {

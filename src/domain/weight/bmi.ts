@@ -3,7 +3,7 @@ import { calculateFraction, roundToDecimals, type NumberRange } from '../numbers
 export const BMI_CATEGORIES = ['underweight', 'normal', 'overweight', 'obese'] as const;
 export type BmiCategory = (typeof BMI_CATEGORIES)[number];
 
-export const BMI_LOWER_BOUNDS = { normal: 18.5, overweight: 25, obese: 30 } as const;
+const BMI_LOWER_BOUNDS = { normal: 18.5, overweight: 25, obese: 30 } as const;
 
 /** The part of each category that the band bar shows. The outer two are open-ended. */
 export const BMI_BANDS: Record<BmiCategory, NumberRange> = {

@@ -49,7 +49,7 @@ export function calculateGoalProgress(state: GoalState, startKg: number): GoalPr
   };
 }
 
-/** Returns the direction in which a change is progress. A goal that was just reached keeps its own. */
+/** Returns the direction in which a change is progress. A reached goal keeps its own. */
 export function getProgressDirection(state: GoalState): GoalDirection {
   const direction = resolveGoalDirection(state);
   return direction === 'maintain' ? state.goalDirection : direction;

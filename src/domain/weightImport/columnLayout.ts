@@ -13,6 +13,8 @@ const WEIGHT_NAME_PATTERN =
   /^(?:my|body|scale|daily|morning|actual|current|recorded)*(?:weight|weighin|mass|gewicht|poids|peso)(?:value)?(?:in)?(.*)$/;
 const VALUE_NAME_PATTERN = /^(?:value)?(.*)$/;
 const WEIGHT_TYPE_PATTERN = /(^|identifier)(body)?(weight|mass)$/;
+/** Matches `80.3 kg` and `2027-01-05`, but not the column name `7-day average`. */
+const NUMERIC_CELL_PATTERN = /^\d(?![^a-z]*day)/i;
 
 /** The column indexes of a table. An absent column has the index -1. */
 export interface ColumnLayout {
@@ -51,7 +53,7 @@ function findDateIndex(names: readonly string[]): number | undefined {
 
 /** Returns whether `cells` is the header of a table with dates, with or without a weight column. */
 export function isTableHeader(cells: readonly string[]): boolean {
-  const hasNumericCell = cells.some((cell) => /^\d[^a-z]*$/i.test(cell));
+  const hasNumericCell = cells.some((cell) => NUMERIC_CELL_PATTERN.test(cell));
   return !hasNumericCell && findDateIndex(cells.map(normalizeName)) !== undefined;
 }
 

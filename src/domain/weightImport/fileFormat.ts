@@ -14,7 +14,7 @@ export interface FileFormat {
 }
 
 /** A choice that only the user can make, with a row that shows the difference. */
-export interface FormatQuestion<Value> {
+interface FormatQuestion<Value> {
   options: readonly Value[];
   exampleRow: WeightRow;
 }

@@ -58,6 +58,11 @@ test.each([
   ['CRLF', PLAIN_CSV.replaceAll('\n', '\r\n')],
   ['CR', PLAIN_CSV.replaceAll('\n', '\r')],
   ['mixed line ends', PLAIN_CSV.replace('\n', '\r\n')],
+  ['a number beside the header', PLAIN_CSV.replace('(kg)', '(kg),Goal,90')],
+  [
+    'a note that is also a column name',
+    PLAIN_CSV.replace('2026-11-03,102.3', 'Nov 3 2026,102.3 kg,day'),
+  ],
   ['upper case', PLAIN_CSV.toUpperCase()],
   ['full-width digits', PLAIN_CSV.replace('102', '１０２')],
 ])('a file saved with %s gives the same readings', async (_, text) => {

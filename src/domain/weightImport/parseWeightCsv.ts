@@ -8,6 +8,8 @@ import { parseWeightRow, type WeightRow } from './weightRow';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A line such as `#Units: kg` above the header. */
 const UNIT_DECLARATION_PATTERN = /\bunits?\W+([a-z]+)/i;
+/** Matches UTF-16 text and spreadsheet workbooks that were decoded as UTF-8. */
+const NUL_IN_FIRST_LINE_PATTERN = /^[^\n\0]*\0/;
 
 export type ParsedCsv = { rows: WeightRow[] } | { refusal: FileRefusal };
 
@@ -27,8 +29,7 @@ function findDeclaredUnit(cells: readonly string[]): string | null {
 export async function parseWeightCsv(fileText: string): Promise<ParsedCsv> {
   const text = fileText.normalize('NFKC').replace(/\r\n?/g, '\n');
   if (text.trim() === '') return { refusal: { cause: 'noRows' } };
-  // UTF-16 text and binary files contain NUL when they are decoded as UTF-8.
-  if (text.includes('\0')) return { refusal: { cause: 'notUtf8' } };
+  if (NUL_IN_FIRST_LINE_PATTERN.test(text)) return { refusal: { cause: 'notUtf8' } };
   const delimiter = findDelimiter(text);
   if (delimiter === undefined) return { refusal: { cause: 'noHeader' } };
 
@@ -37,10 +38,11 @@ export async function parseWeightCsv(fileText: string): Promise<ParsedCsv> {
   let declaredUnit = '';
   const faultyRowNumber = await readCsvRecords(text, delimiter, (cells, rowNumber) => {
     if (cells.every((cell) => cell === '')) return;
-    if (isTableHeader(cells)) {
+    if (layout === null) {
       layout = findColumnLayout(cells);
-    } else if (layout === null) {
       declaredUnit = findDeclaredUnit(cells) ?? declaredUnit;
+    } else if (isTableHeader(cells)) {
+      layout = findColumnLayout(cells);
     } else {
       rows.push(parseWeightRow(cells, rowNumber, layout, declaredUnit));
     }

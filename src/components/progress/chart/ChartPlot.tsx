@@ -4,8 +4,8 @@ import { clampToRange } from '../../../domain/numbers/arithmetic';
 import type { ChartGeometry } from '../../../domain/weight/chart/chartGeometry';
 import { useColors } from '../../../theme/useTheme';
 
-export const READING_OPACITY = 0.45;
-const DENSE_READING_OPACITY = 0.25;
+export const READING_OPACITY = 0.5;
+const DENSE_READING_OPACITY = 0.3;
 const DOT_SIZE_RANGE = { min: 2.5, max: 5.5 };
 const DOT_SIZE_PER_DAY_WIDTH = 1.2;
 
@@ -47,11 +47,7 @@ export function ChartPlot({ geometry }: { geometry: ChartGeometry }): ReactNode 
           strokeWidth={clampToRange(dayWidth * DOT_SIZE_PER_DAY_WIDTH, DOT_SIZE_RANGE)}
         />
         <Path d={paths.line} stroke={colors.weightTrend} strokeWidth={isDense ? 2 : 3} />
-        <Path
-          d={paths.isolatedAverages}
-          stroke={colors.weightTrend}
-          strokeWidth={isDense ? 4 : 7}
-        />
+        <Path d={paths.averageDots} stroke={colors.weightTrend} strokeWidth={isDense ? 3.5 : 7} />
       </G>
     </Svg>
   );

@@ -55,6 +55,7 @@ export function WeightRuler(props: WeightRulerProps): ReactNode {
     const stepChange = nativeEvent.actionName === 'increment' ? 1 : -1;
     const step = clampToRange(convertToStep(value) + stepChange, stepRange);
     position.set(step);
+    // The screen reader speaks the value at once, before the UI thread can report the new step.
     reportStep(step);
   }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getPeriodStartDate } from '../../../domain/weight/chart/chartPeriod';
 import { calculateTrendDay, type TrendDay } from '../../../domain/weight/movingAverage';
 import type { ImportSelection } from '../../../domain/weightImport/importPlan';
 import { useOpenProgress } from '../../../hooks/useOpenProgress';
@@ -45,7 +46,9 @@ export function ImportResultStep({ selection, onUndone }: ImportResultStepProps)
   const openProgress = useOpenProgress();
   const { formatReadingCount } = useWeightFormatter();
   const changeWeights = useChangeWeights();
-  const seriesQuery = useWeightSeries(selection.range);
+  const { endDate } = selection.range;
+  const startDate = getPeriodStartDate('all', selection.range.startDate, endDate);
+  const seriesQuery = useWeightSeries({ startDate, endDate });
 
   function showProgress(): void {
     setChartPeriod('all');

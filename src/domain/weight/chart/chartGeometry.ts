@@ -4,6 +4,7 @@ import { convertToMetric, type DisplayUnit } from '../../units/units';
 import type { DateRange, TrendDay } from '../movingAverage';
 import { createAreaPath, createDotsPath, createLinePath, type Point } from './chartPaths';
 import { createDateAxis, type TickStyle } from './dateAxis';
+import { hasReading } from './trendSegments';
 import { createWeightAxis } from './weightAxis';
 
 /** Keeps markers at the edges of the plot inside the drawing. */
@@ -30,7 +31,7 @@ export interface ChartGeometry {
   height: number;
   points: ChartPoint[];
   /** Each layer is one SVG path, so the element count is independent of the history's length. */
-  paths: Record<'line' | 'area' | 'isolatedAverages' | 'readings', string>;
+  paths: Record<'line' | 'area' | 'averageDots' | 'readings', string>;
   /** The horizontal distance between two consecutive days. */
   dayWidth: number;
   /** Null when the goal is outside the weight axis. */
@@ -40,9 +41,17 @@ export interface ChartGeometry {
   dateTickStyle: TickStyle;
 }
 
+function getAverageCoordinates({ x, averageY }: ChartPoint): Point {
+  return [x, averageY];
+}
+
 function createPaths(segments: ChartPoint[][], baselineY: number): ChartGeometry['paths'] {
-  const lineSegments = segments.map((segment) =>
-    segment.map(({ x, averageY }): Point => [x, averageY]),
+  const lineSegments = segments.map((segment) => segment.map(getAverageCoordinates));
+  // A segment of 1 point has no line, and the line hides a reading that is its own average.
+  const dottedPoints = segments.flatMap((segment) =>
+    segment.filter(
+      ({ day }) => segment.length === 1 || (hasReading(day) && day.readingCount === 1),
+    ),
   );
   const readingPoints = segments
     .flat()
@@ -50,7 +59,7 @@ function createPaths(segments: ChartPoint[][], baselineY: number): ChartGeometry
   return {
     line: createLinePath(lineSegments),
     area: createAreaPath(lineSegments, baselineY),
-    isolatedAverages: createDotsPath(lineSegments.filter((points) => points.length === 1).flat()),
+    averageDots: createDotsPath(dottedPoints.map(getAverageCoordinates)),
     readings: createDotsPath(readingPoints),
   };
 }

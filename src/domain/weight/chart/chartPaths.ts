@@ -1,7 +1,10 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
+import { calculateExtent } from '../../numbers/statistics';
 
 /** Marks that are closer than this many points are drawn once, which bounds the path length. */
 const RESOLUTION = 2;
+/** The fill of a narrower segment would look like a stray vertical line. */
+const MIN_AREA_WIDTH = 5;
 const COORDINATE_DECIMAL_COUNT = 1;
 
 export type Point = [x: number, y: number];
@@ -21,6 +24,11 @@ function downsampleSegment(points: readonly Point[]): Point[] {
   });
 }
 
+function measureWidth(points: readonly Point[]): number {
+  const { min, max } = calculateExtent(points.map(([x]) => x));
+  return max - min;
+}
+
 function listLineSegments(segments: readonly Point[][]): Point[][] {
   return segments.filter((segment) => segment.length > 1).map(downsampleSegment);
 }
@@ -35,6 +43,7 @@ export function createLinePath(segments: readonly Point[][]): string {
 export function createAreaPath(segments: readonly Point[][], baselineY: number): string {
   const areaGenerator = area().curve(curveMonotoneX).y0(baselineY).digits(COORDINATE_DECIMAL_COUNT);
   return listLineSegments(segments)
+    .filter((segment) => measureWidth(segment) >= MIN_AREA_WIDTH)
     .map((segment) => areaGenerator(segment))
     .join('');
 }
