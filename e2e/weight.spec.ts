@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 import { openScenario, openTab, startTouchDrag, swipeLeft, tapButton, test } from './fixtures';
 import { getWeightChart } from './weightSteps';
 
+/** A moving release is a fling, after which Chromium sends no click for the next tap. */
+const RELEASE_DELAY_MS = 300;
+
 test('a weight set with the ruler is saved and survives a reload', async ({ page }) => {
   await openScenario(page, 'empty_day');
   await tapButton(page, 'Add weight');
@@ -9,13 +12,15 @@ test('a weight set with the ruler is saved and survives a reload', async ({ page
 
   const endTouch = await startTouchDrag(page.getByRole('slider'), { x: 100, y: 0 });
   await expect(weightField).toHaveValue(/^69\.[23]$/);
+  await page.waitForTimeout(RELEASE_DELAY_MS);
+  const expectedText = `${await weightField.inputValue()} kg`;
   await endTouch();
   await tapButton(page, 'Save');
   await tapButton(page, 'Replace');
-  const toastText = await page.getByText(/^6\d\.\d kg saved/).innerText();
+  await page.getByText(`${expectedText} saved`).waitFor();
   await page.reload();
 
-  await expect(page.getByRole('button', { name: /^Weight/ })).toContainText(toastText.slice(0, 7));
+  await expect(page.getByRole('button', { name: /^Weight/ })).toContainText(expectedText);
 });
 
 test('a horizontal drag on the chart shows a day until the touch ends', async ({ page }) => {

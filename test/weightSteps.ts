@@ -29,7 +29,7 @@ export async function submitWeight(text: string) {
   await pressButton('Save');
 }
 
-export async function deleteWeightRow(name: RegExp) {
+export async function deleteWeightRow(name: string) {
   fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });

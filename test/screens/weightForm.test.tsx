@@ -75,7 +75,7 @@ test('declining the large-change question saves nothing and keeps the text', asy
 
 test('editing a weight needs no replace confirmation', async () => {
   const services = await renderProgress();
-  await pressButton(/^70\.0 kg Today/);
+  await pressButton('70.0 kg');
 
   await fillField('Weight', '69.5');
   await pressButton('Save');
@@ -85,7 +85,7 @@ test('editing a weight needs no replace confirmation', async () => {
 
 test('moving an entry onto an occupied date replaces that entry after confirmation', async () => {
   const services = await renderProgress(createRegularReadings([70, 69], TEST_DATE));
-  await pressButton(/^69\.0 kg Today/);
+  await pressButton('69.0 kg');
   await pickDate(/ 8 January/);
 
   await pressButton('Save');

@@ -74,7 +74,7 @@ test('68 kg at 165 cm puts the marker in the overweight band', async () => {
 test("deleting today's weight returns BMI and the protein target to yesterday's", async () => {
   await renderProgress(createRegularReadings([70, 170], TEST_DATE));
 
-  await deleteWeightRow(/^170\.0 kg Today/);
+  await deleteWeightRow('170.0 kg');
   await pressControl('tab', 'Today');
 
   expect(screen.getByText('BMI 25.7 · Overweight')).toBeOnTheScreen();
@@ -84,7 +84,7 @@ test("deleting today's weight returns BMI and the protein target to yesterday's"
 test('deleting the only weight hides BMI', async () => {
   await renderProgress();
 
-  await deleteWeightRow(/^70\.0 kg Today/);
+  await deleteWeightRow('70.0 kg');
 
   expect(screen.getByRole('button', { name: 'Add a weigh-in' })).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^BMI/)).toBeNull();
@@ -93,7 +93,7 @@ test('deleting the only weight hides BMI', async () => {
 test('Undo in the history restores the deleted weight', async () => {
   const services = await renderProgress(createRegularReadings([70, 69.6], TEST_DATE));
   await pressButton('History');
-  await deleteWeightRow(/^69\.6 kg Today −0\.4 kg/);
+  await deleteWeightRow('69.6 kg');
 
   await pressButton('Undo');
 
@@ -119,4 +119,12 @@ test('Set a new goal opens the goal weight editor', async () => {
   await pressButton('Set a new goal');
 
   expect(screen.getByLabelText('Goal weight')).toHaveDisplayValue('62');
+});
+
+test('a history row shows the change from the previous weigh-in', async () => {
+  await renderProgress(createRegularReadings([70, 69.6], TEST_DATE));
+
+  await pressButton('History');
+
+  expect(screen.getByRole('button', { name: '69.6 kg' })).toHaveTextContent(/−0\.4 kg/);
 });

@@ -34,6 +34,7 @@ export function WeightRuler(props: WeightRulerProps): ReactNode {
   const { formatNumber } = useFormatter();
   const [value, setValue] = useState(initialValue);
   const position = useSharedValue(convertToStep(initialValue));
+  const lastMoveTime = useSharedValue(0);
   const stepRange = { min: convertToStep(range.min), max: convertToStep(range.max) };
   const wholeValues = SEGMENT_OFFSETS.map((offset) => Math.round(value) + offset).filter(
     (wholeValue) => wholeValue >= Math.round(range.min) && wholeValue <= Math.round(range.max),
@@ -60,7 +61,10 @@ export function WeightRuler(props: WeightRulerProps): ReactNode {
   }
 
   return (
-    <GestureDetector gesture={createRulerGesture(position, stepRange)} touchAction="pan-y">
+    <GestureDetector
+      gesture={createRulerGesture(position, lastMoveTime, stepRange)}
+      touchAction="pan-y"
+    >
       <View
         accessible
         accessibilityRole="adjustable"
