@@ -3,6 +3,7 @@ import packageJson from './package.json';
 
 const APP_ID = 'com.oatmile.app';
 const ICON_BACKGROUND_COLOR = '#2D2A26';
+const ACCENT_COLOR = '#1580D8';
 const NOTIFICATION_ICON = './assets/icons/notification.png';
 const MOTION_PERMISSION_TEXT =
   'Oatmile reads your step count to show your daily steps. It stays on this phone.';
@@ -70,8 +71,16 @@ const config: ExpoConfig = {
     // Modifications run in reverse order, so the first plugin sees what the others added.
     './plugins/withoutUnusedCapabilities',
     './plugins/withDataExtractionRules',
-    // Health Connect requires API level 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['./plugins/withAccentColor', { color: ACCENT_COLOR }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect requires API level 26.
+        android: { minSdkVersion: 26 },
+        // The iOS 27 SDK requires the scene life cycle, which the SDK 57 template lacks.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-splash-screen',
       {
@@ -97,7 +106,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: MOTION_PERMISSION_TEXT }],
-    ['expo-notifications', { icon: NOTIFICATION_ICON, color: '#1580D8' }],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT_COLOR }],
     // The interface is English, so it is not mirrored on a right-to-left phone.
     ['expo-localization', { supportsRTL: false }],
     'react-native-health-connect',
