@@ -15,7 +15,7 @@ export function ConfirmDialog(): ReactNode {
   if (request === null) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', submitAnswer } = request;
   return (
-    <Overlay onDismiss={() => submitAnswer(false)}>
+    <Overlay title={title} onDismiss={() => submitAnswer(false)}>
       <View style={styles.container}>
         <Animated.View
           role="alertdialog"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -5,22 +6,30 @@ import { removeOverlay, setOverlay, useOverlayStore } from '../../stores/overlay
 import { hideToast } from '../../stores/toastStore';
 import { TRANSITION_MS } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface OverlayProps {
+  /** Announced by screen readers when the overlay opens. */
+  title: string;
   onDismiss: () => void;
   children: ReactNode;
 }
 
-function OverlayLayer({ onDismiss, children }: OverlayProps): ReactNode {
+function OverlayLayer({ title, onDismiss, children }: OverlayProps): ReactNode {
   const backgroundColor = useColors().scrim;
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  const rootNavigation = useNavigation();
+  const handleDismiss = useEffectEvent(onDismiss);
+  useAnnouncement(title);
+
+  // A notification tap can change the screen while an overlay is open.
+  useEffect(() => rootNavigation.addListener('state', () => handleDismiss()), [rootNavigation]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleDismiss();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
 

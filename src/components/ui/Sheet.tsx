@@ -92,7 +92,7 @@ export function Sheet(props: SheetProps): ReactNode {
     if (!props.hasUnsavedChanges || (await confirmDiscard())) props.onClose();
   }
   return (
-    <Overlay onDismiss={requestClose}>
+    <Overlay title={props.title} onDismiss={requestClose}>
       <SheetPanel {...props} onClose={requestClose} />
     </Overlay>
   );
