@@ -63,6 +63,8 @@ export function Screen(props: ScreenProps): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={visibleFooterHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // The decimal keypad of iOS has no key that closes it.
+        keyboardDismissMode="interactive"
         contentContainerStyle={[
           styles.content,
           { paddingBottom: SPACING.screen + (footer ? 0 : insets.bottom) },

@@ -1,5 +1,14 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type BlurEvent,
+  type FocusEvent,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { RADII } from '../../theme/metrics';
 import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/typography';
 import { createThemedStyles, useColors } from '../../theme/useTheme';
@@ -23,6 +32,21 @@ export function TextField(props: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event: FocusEvent): void {
+    // iOS applies selectTextOnFocus only in `focus()`, which autoFocus does not call.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus && inputProps.value) {
+      (event.currentTarget as TextInput).setSelection(0, inputProps.value.length);
+    }
+    setIsFocused(true);
+    inputProps.onFocus?.(event);
+  }
+
+  function handleBlur(event: BlurEvent): void {
+    setIsFocused(false);
+    inputProps.onBlur?.(event);
+  }
+
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="caption" color="onSurfaceVariant">
@@ -42,14 +66,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            inputProps.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            inputProps.onBlur?.(event);
-          }}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
           style={[styles.input, styles[size]]}
         />
         {unit ? (
