@@ -2,7 +2,8 @@ import path from 'node:path';
 
 import Papa from 'papaparse';
 
-import type { CatalogRecord } from '../src/domain/food/catalogFood';
+import type { CatalogCsvRow } from '../src/domain/search/catalogEntry';
+import type { UnitConversion } from './portions/density';
 
 export const CATALOG_PATH = path.join(__dirname, '..', 'assets', 'foods.csv');
 
@@ -12,12 +13,9 @@ export interface CatalogPortion {
   amount: number;
 }
 
-/** One line of `assets/foods.csv`. */
-export interface CatalogRow extends CatalogRecord {
+/** One line of `assets/foods.csv`, with the column that the app does not read. */
+export interface CatalogRow extends CatalogCsvRow {
   ndbNumber: string;
-  aliases: string;
-  rank: number | null;
-  isBranded: 0 | 1;
 }
 
 const COLUMNS: (keyof CatalogRow)[] = [
@@ -34,6 +32,7 @@ const COLUMNS: (keyof CatalogRow)[] = [
   'carbPer100',
   'fatPer100',
   'baseUnit',
+  'gramsPerMl',
   'portions',
 ];
 
@@ -47,6 +46,10 @@ export function encodePortions(portions: CatalogPortion[]): string {
       return `${label}:${Number(amount.toFixed(decimalCount))}`;
     })
     .join('|');
+}
+
+export function encodeDensity({ baseUnit, gramsPerBaseUnit }: UnitConversion): number | null {
+  return baseUnit === 'ml' ? Number(gramsPerBaseUnit.toFixed(3)) : null;
 }
 
 export function serializeCatalog(rows: CatalogRow[]): string {

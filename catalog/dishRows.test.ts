@@ -49,6 +49,12 @@ describe('createDishRow', () => {
     expect(createDishRow(drink, foods).portions).toBe('cup:237');
   });
 
+  test('the density of a drink is its weight divided by its volume', () => {
+    const drink: Dish = { ...syrup, baseUnit: 'ml', ingredients: [[WHOLE_MILK, 244]] };
+
+    expect(createDishRow(drink, foods).gramsPerMl).toBe(1.031);
+  });
+
   test('rejects an unknown ingredient', () => {
     expect(() => createDishRow({ ...syrup, ingredients: [['99999', 1]] }, foods)).toThrow(
       'ndbNumber 99999',

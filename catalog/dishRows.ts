@@ -1,5 +1,6 @@
+import { DISH_ID_PREFIX } from '../src/domain/food/catalogFood';
 import type { Nutrients } from '../src/domain/nutrition/nutrients';
-import { type CatalogRow, encodePortions } from './catalogRow';
+import { type CatalogRow, encodeDensity, encodePortions } from './catalogRow';
 import { createAliases } from './names/aliases';
 import { calculateNutrientDensity } from './nutrientDensity';
 import { selectBaseUnit } from './portions/density';
@@ -26,8 +27,9 @@ function sumIngredients(dish: Dish, foods: UsdaFoodIndex): RecipeTotals {
 
 export function createDishRow(dish: Dish, foods: UsdaFoodIndex): CatalogRow {
   const totals = sumIngredients(dish, foods);
+  const totalGrams = dish.ingredients.reduce((sum, [, grams]) => sum + grams, 0);
   return {
-    id: `dish-${dish.slug}`,
+    id: DISH_ID_PREFIX + dish.slug,
     ndbNumber: '',
     name: dish.name,
     description: `Typical recipe: ${dish.description}`,
@@ -36,6 +38,10 @@ export function createDishRow(dish: Dish, foods: UsdaFoodIndex): CatalogRow {
     rank: null,
     isBranded: 0,
     ...calculateNutrientDensity(totals, totals.amount, dish.baseUnit),
+    gramsPerMl: encodeDensity({
+      baseUnit: dish.baseUnit,
+      gramsPerBaseUnit: totalGrams / totals.amount,
+    }),
     portions: encodePortions(
       dish.portions.map(([label, recipeMultiple]) => ({
         label,

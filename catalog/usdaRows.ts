@@ -1,5 +1,5 @@
 import type { NutrientDensity } from '../src/domain/food/food';
-import { type CatalogRow, encodePortions } from './catalogRow';
+import { type CatalogRow, encodeDensity, encodePortions } from './catalogRow';
 import { getFoodGroup } from './foodGroups';
 import { createAliases } from './names/aliases';
 import { hasBrand, isTrademarkName } from './names/brands';
@@ -31,6 +31,7 @@ export function createOrdinaryRow(food: UsdaFood, nameOverride?: string): Catalo
     rank: null,
     isBranded: hasBrand(food.longName) ? 1 : 0,
     ...convertNutrients(food),
+    gramsPerMl: encodeDensity(selectBaseUnit(food)),
     portions: encodePortions(derivePortions(food, name)),
   };
 }
@@ -51,6 +52,7 @@ export function createStapleRow(staple: Staple, foods: UsdaFoodIndex): CatalogRo
     rank: null,
     isBranded: isTrademarkName(staple.name, food.longName) ? 1 : 0,
     ...convertNutrients(food),
+    gramsPerMl: encodeDensity(selectBaseUnit(food)),
     portions: encodePortions(
       staple.portions.map((definition) => resolveStaplePortion(definition, food)),
     ),

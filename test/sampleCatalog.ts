@@ -15,6 +15,7 @@ export function createCatalogRow(name: string, fields: Partial<CatalogCsvRow> = 
     carbPer100: 10,
     fatPer100: 2,
     baseUnit: 'g',
+    gramsPerMl: null,
     portions: 'serving:100',
     ...fields,
   };

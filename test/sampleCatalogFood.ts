@@ -10,6 +10,7 @@ export const YOGHURT_RECORD: CatalogCsvRow = {
   rank: 1,
   isBranded: 0,
   baseUnit: 'g',
+  gramsPerMl: null,
   kcalPer100: 61,
   proteinPer100: 3.47,
   carbPer100: 4.66,

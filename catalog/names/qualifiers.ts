@@ -38,7 +38,8 @@ const ADJECTIVES = createAlternation(`
   soft, hard, firm, extra firm, silken, wholemeal, whole[- ]grain, multi-?grain, (?:long|medium|short)-grain, parboiled,
   chocolate, vanilla, strawberry, Greek, Chinese, Japanese, European, Atlantic, Pacific, Italian, Spanish, Swiss,
   American, Alaska, Asian, oriental, eastern, northern, rainbow, striped, grass-fed, skinless, whipped, savoy,
-  sockeye, coho, chinook, chum, king, organic, vegetarian, breaded
+  sockeye, coho, chinook, chum, king, organic, vegetarian, breaded, self-raising, crude, full[- ]fat,
+  smooth
 `);
 
 const ROLE_RULES: Rule<QualifierRole>[] = [
@@ -65,6 +66,9 @@ export const GENERIC_FOOD_PATTERN = new RegExp(
     croissants, danish pastry, coffeecake, toaster pastries, tortillas, pudding, ice cream, syrup, icing, topping,
     sugar, sweetener, fudge, rice, noodles, pasta, spaghetti, macaroni, wheat, wheat flour, granola bar, rice cakes,
     popcorn, potato crisps, tortilla chips, tea, coffee, liqueur, milkshake, tuna, crab, mackerel, trout, catfish, bass,
-    pike, egg rolls, burrito, lasagne, ravioli, taquitos, tamale, seasoning mix, french fries, smoothie, pickles, pickle relish
+    pike, egg rolls, burrito, lasagne, ravioli, taquitos, tamale, seasoning mix, french fries, smoothie, pickles, pickle relish,
+    pie filling, dinner rolls, burger buns, sundae, sherbet, matzo, melba toast, stuffing, clam chowder, peanuts,
+    luncheon meat, scrapple, kielbasa, halibut, drum, pout, pompano, roughy, whale, bear, kale, cress, taro, sapote, chicory,
+    chrysanthemum, tapioca, pectin, yeast, olives, persimmons, whey, coffee creamer, confectioner's coating, seal, sea lion
   `)}$`,
 );

@@ -32,6 +32,7 @@ const CUT = `(?!${STATES}\\b|lean|bone|fat only|fully|\\d|lip|with|unheated|\\w+
 /** Joins an animal and its cut: "beef, round, top round steak" becomes "beef top round steak". */
 const MEAT_RULES: Rule[] = [
   [/^deer\b/, 'venison'],
+  [/^(bacon|buffalo), (turkey|water)\b/, '$2 $1'],
   [
     /^(beef|lamb|veal), (new zealand|australian)(?:, imported)?(?:, fresh|, frozen)?(.*)/,
     '$1$3 ($2)',
@@ -131,6 +132,7 @@ const DRINK_RULES: Rule[] = [
   [/^wine, table, (red|white), (.*)/, '$2 $1 wine'],
   [/^wine, table, all/, 'table wine'],
   [/^wine, (dessert|cooking|non-alcoholic)/, '$1 wine'],
+  [/^water, tap/, 'tap water'],
   [/^distilled, all/, 'spirits,'],
   [/^distilled, /, ''],
   [/^carbonated(?: beverage)?, low calorie, other than cola or pepper/, 'diet fizzy drink'],
@@ -166,6 +168,9 @@ const BAKERY_AND_SNACK_RULES: Rule[] = [
 
 const MEAL_RULES: Rule[] = [
   [/^soup, (?=stock|\w+ broth)/, ''],
+  [/^sauce, homemade, white, (\w+)/, 'homemade $1 white sauce'],
+  [/^sauce, peppers, hot/, 'hot pepper sauce'],
+  [/^egg, scrambled/, 'scrambled egg'],
   [/^soup, pea, (green|split)/, '$1 pea soup'],
   [/^soup, ([\w ]+?) (with [^,]+)/, '$1 soup $2'],
   [/^soup, (?=[\w ]*(chowder|stew|bisque|gumbo))/, ''],

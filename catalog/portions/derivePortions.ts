@@ -38,6 +38,13 @@ const VESSEL_RULES: Record<'ml' | 'g', Rule<string[]>[]> = {
   ],
 };
 
+/** Standard measure ids by name, for foods that their group's serving does not suit. */
+const SERVING_RULES: Rule<string>[] = [
+  [/ice cream|frozen yoghurt/i, 'serving-85'],
+  [/yoghurt/i, 'yoghurt-pot'],
+  [/kefir|^(?!.*\bdry\b).*\bsoup\b/i, 'serving-240'],
+];
+
 /** Sort order of labels, lowest first. An unlisted label names one whole item, such as "bagel". */
 const LABEL_PRIORITIES: Rule<number>[] = [
   [/^medium (?!head|melon|slice|leaf)/, 0],
@@ -95,7 +102,11 @@ function createUsdaPortions(food: UsdaFood, name: string): CatalogPortion[] {
 }
 
 /** Selects the first portion that suits one sitting, or a standard serving when there is none. */
-function selectDefaultPortion(portions: CatalogPortion[], food: UsdaFood): CatalogPortion {
+function selectDefaultPortion(
+  portions: CatalogPortion[],
+  food: UsdaFood,
+  name: string,
+): CatalogPortion {
   const { maxDefaultKcal, servingMeasureId } = getFoodGroup(food.groupCode);
   const calculateKcal = (amount: number): number => (amount * food.nutrientsPer100Grams.kcal) / 100;
   const fitsOneSitting = ({ amount }: CatalogPortion): boolean =>
@@ -115,8 +126,11 @@ function selectDefaultPortion(portions: CatalogPortion[], food: UsdaFood): Catal
   const candidate = candidates.find((portion) => !isSmallItem(portion)) ?? candidates[0];
   if (candidate) return candidate;
 
-  const groupServing = createStandardPortion(servingMeasureId, food);
-  return fitsOneSitting(groupServing) ? groupServing : createStandardPortion('serving-30', food);
+  const serving = createStandardPortion(
+    findRuleValue(name, SERVING_RULES) ?? servingMeasureId,
+    food,
+  );
+  return fitsOneSitting(serving) ? serving : createStandardPortion('serving-30', food);
 }
 
 /** Returns the portions of a food that is not a staple, with unique labels and the default first. */
@@ -124,7 +138,7 @@ export function derivePortions(food: UsdaFood, name: string): CatalogPortion[] {
   const portions = [...createVesselPortions(food), ...createUsdaPortions(food, name)].filter(
     ({ amount }) => amount >= PORTION_AMOUNT_RANGE.min && amount <= PORTION_AMOUNT_RANGE.max,
   );
-  return [selectDefaultPortion(portions, food), ...portions].filter(
+  return [selectDefaultPortion(portions, food, name), ...portions].filter(
     (portion, index, all) => all.findIndex(({ label }) => label === portion.label) === index,
   );
 }

@@ -16,7 +16,7 @@ test('search on the first day', async ({ page }) => {
   await captureScreen(page, 'search-02-recent-empty');
   await tapButton(page, 'Find a food');
   await captureQuery(page, '2 cups of', 'Now type the food', 'search-03-amount-only');
-  await captureQuery(page, 'large coffee', 'Choose an amount', 'search-04-missing-portion');
+  await captureQuery(page, 'large orange juice', 'Choose an amount', 'search-04-missing-portion');
   await captureQuery(page, 'pizza 350 kcal', 'Calories only', 'search-05-quick-add');
   await captureQuery(page, 'Zwiebelkuchen', 'No foods found', 'search-06-no-match');
   await captureQuery(page, 'Nana’s lentil soup', 'Similar foods', 'search-07-similar');

@@ -28,6 +28,11 @@ async function formatTopResult(text: string) {
   return formatFoodResult((await listResults(text))[0]!);
 }
 
+async function listReviewResults(text: string) {
+  const { reviewItems } = await searchFoods(services, text);
+  return reviewItems!.map(({ results }) => findBestResult(results)!);
+}
+
 test.each(['everydayQueries.csv', 'harderQueries.csv'])(
   'the expected food is in the first three for 95 percent of %s',
   async (fileName) => {
@@ -90,6 +95,27 @@ test.each([
   ['half a pizza', 'Cheese pizza: ½ whole pizza'],
   ['double espresso', 'Espresso: 1 double shot'],
   ['cup of tea', 'Tea with milk: 1 cup'],
+  ['200g milk', 'Semi-skimmed milk: 194 ml'],
+  ['large coffee', 'Black coffee: 1 large cup'],
+  ['grande latte', 'Latte: 473 ml'],
+  ['pint of coke', 'Cola: 568 ml'],
+  ['3 pieces of chocolate', 'Milk chocolate: 3 squares'],
+  ['2 chocolates', 'Chocolate truffle: 2 truffles'],
+  ['8 sushi', 'Salmon sushi roll: 8 pieces'],
+  ['3 strips of bacon', 'Bacon: 3 rashers'],
+  ['half a chicken', 'Roast chicken: 1 half chicken'],
+  ['half a chicken breast', 'Chicken breast: ½ breast'],
+  ['half a chicken curry', 'Chicken curry: ½ serving'],
+  ['3 egg omelette', 'Omelette: 1 three-egg omelette'],
+  ['fun size snickers', 'Snickers: 1 fun size bar'],
+  ['about 100g rice', 'White rice: 100 g'],
+  ['bag of chips', 'Crisps: 1 bag'],
+  ['40g porridge', 'Oats: 40 g'],
+  ['250g porridge', 'Porridge: 250 g'],
+  ['30g protein shake', 'Whey protein powder: 30 g'],
+  ['20g hot chocolate', 'Hot chocolate powder: 20 g'],
+  ['tea no milk', 'Black tea: 1 mug'],
+  ['latte without sugar', 'Latte: 1 medium cup'],
 ])('"%s" offers %s', async (text, expectedResult) => {
   expect(await formatTopResult(text)).toBe(expectedResult);
 });
@@ -107,25 +133,32 @@ test.each([
   ['extra lean mince', 'Lean beef mince: 1 serving'],
   ['whole wheat', 'Wholemeal bread: 1 slice'],
   ['whole milk', 'Whole milk: 1 glass'],
+  ['half fat cheese', 'Reduced-fat cheddar: 1 slice'],
+  ['80/20 beef', 'Raw beef mince: 1 serving'],
 ])('the name in "%s" is not an amount', async (text, expectedResult) => {
   expect(await formatTopResult(text)).toBe(expectedResult);
 });
 
 test.each([
-  'large coffee',
+  'large orange juice',
   'bowl of banana',
   'large bowl of rice',
   'heaped tsp sugar',
   '10 fries',
   'half a watermelon',
   '2 slivers cake',
-  '2 eggs on toast',
   '2 chicken breasts 300g',
   '12 inch pizza',
   '4 cheese pizza',
   '1 lb 4 oz beef',
   '2-3 eggs',
-  '200g milk',
+  '2 or 3 eggs',
+  '3 pieces of mango',
+  'half a cauliflower',
+  '6 snickers',
+  'king size snickers',
+  'share bag crisps',
+  'pint of ice cream',
   '150 rice',
   '3 kg rice',
   '0 eggs',
@@ -133,14 +166,41 @@ test.each([
   expect((await listResults(text))[0]).toMatchObject({ serving: null });
 });
 
-test('a query with several foods gives each its own amount', async () => {
-  const { reviewItems } = await searchFoods(services, '2 eggs, 1 slice toast and a bag of chips');
+test.each([
+  [
+    '2 eggs, 1 slice toast and a bag of chips',
+    ['Egg: 2 large eggs', 'Toast: 1 slice', 'Crisps: 1 bag'],
+  ],
+  ['2 eggs and toast', ['Egg: 2 large eggs', 'Toast: 1 slice']],
+  ['2 eggs on toast', ['Egg: 2 large eggs', 'Toast: 1 slice']],
+  ['eggs, toast', ['Egg: 1 large egg', 'Toast: 1 slice']],
+  ['toast, bananna, cof', ['Toast: 1 slice', 'Banana: 1 medium banana', 'Black coffee: 1 mug']],
+  ['1 egg, 100g rice, broccoli', ['Egg: 1 large egg', 'White rice: 100 g', 'Broccoli: 1 serving']],
+  ['mac and cheese and broccoli', ['Macaroni cheese: 1 bowl', 'Broccoli: 1 serving']],
+  ['burger and fries', ['Hamburger: 1 burger', 'French fries: 1 medium serving']],
+  ['tea 2 sugars', ['Tea with milk: 1 mug', 'Sugar: 2 teaspoons']],
+  ['americano with oat milk', ['Americano: 1 medium cup', 'Oat milk: 1 splash']],
+])('"%s" gives a list to review', async (text, expectedResults) => {
+  expect((await listReviewResults(text)).map(formatFoodResult)).toEqual(expectedResults);
+});
 
-  expect(reviewItems!.map(({ results }) => formatFoodResult(findBestResult(results)!))).toEqual([
-    'Egg: 2 large eggs',
-    'Toast: 1 slice',
-    'Crisps: 1 bag',
-  ]);
+test.each([
+  'fish and chips',
+  'large fish and chips',
+  'ham and cheese',
+  'cheese and ham sandwich',
+  '2 ham and egg sandwiches',
+  'salt and pepper chicken',
+  'soup, tomato',
+  'chicken breast, grilled',
+])('"%s" is one food', async (text) => {
+  expect((await searchFoods(services, text)).reviewItems).toBeUndefined();
+});
+
+test('the milk on a cereal needs the picker', async () => {
+  const [, milk] = await listReviewResults('2 weetabix with milk');
+
+  expect(milk).toMatchObject({ food: { name: 'Semi-skimmed milk' }, serving: null });
 });
 
 test.each(['"', '_', '%', "'", '\\', '(.*', 'z'.repeat(5000)])(

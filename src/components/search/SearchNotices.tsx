@@ -35,7 +35,7 @@ export function SearchNotices({ data, onRetry, onCreateFood }: SearchNoticesProp
         <Banner
           icon="create-outline"
           title={`Create “${data.newFoodName}”`}
-          message="No food has all those words. To add several foods, give each one an amount."
+          message="No food has all those words. To add several foods, put commas between them."
           onPress={onCreateFood}
         />
       )}

@@ -5,7 +5,7 @@ import type { SqlDatabase } from '../sqlDatabase';
 import { parseCatalogCsv } from './parseCatalogCsv';
 
 /** Increase it when tokenization or `CatalogEntry` changes, so that phones import again. */
-const INDEX_FORMAT_VERSION = 1;
+const INDEX_FORMAT_VERSION = 2;
 const FOOD_COLUMNS = ['sortKey', 'id', 'tokenText', 'candidateJson'] as const;
 
 export interface CatalogAsset {

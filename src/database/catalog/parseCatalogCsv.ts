@@ -10,6 +10,7 @@ const NUMERIC_COLUMNS = {
   proteinPer100: true,
   carbPer100: true,
   fatPer100: true,
+  gramsPerMl: true,
 };
 
 /** Passes the rows of `csvText` to `handleRows` in chunks, and yields the thread between chunks. */

@@ -1,5 +1,7 @@
 import type { Food, FoodPortion, NutrientDensity } from './food';
 
+export const DISH_ID_PREFIX = 'dish-';
+
 /** The columns of `assets/foods.csv` that describe a food. */
 export interface CatalogRecord extends NutrientDensity {
   id: string;
@@ -16,6 +18,11 @@ function parsePortions(foodId: string, encodedPortions: string): FoodPortion[] {
     const [label = '', amount] = pair.split(':');
     return { id: `${foodId}:${label}`, label, amount: Number(amount), isCustom: false };
   });
+}
+
+/** Whether `food` is a catalog recipe of several USDA foods. */
+export function isCatalogDish({ source, remoteId }: Food): boolean {
+  return source === 'online' && remoteId !== null && remoteId.startsWith(DISH_ID_PREFIX);
 }
 
 /** Derives `Food.id` from the catalog id, so a search result and its stored copy share one id. */

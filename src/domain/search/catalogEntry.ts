@@ -19,10 +19,12 @@ export const TOKEN_TIERS = {
 /** One line of `assets/foods.csv`. */
 export interface CatalogCsvRow extends CatalogRecord, Popularity {
   aliases: string;
+  /** Null for a food in grams. */
+  gramsPerMl: number | null;
 }
 
-/** A catalog food with everything that ranking needs. */
-export interface CatalogCandidate extends CatalogRecord, Popularity {
+/** A catalog food with everything that search needs. */
+export interface CatalogCandidate extends Omit<CatalogCsvRow, 'aliases'> {
   names: SearchName[];
 }
 

@@ -28,6 +28,13 @@ export function findBestResult(results: readonly MatchResult[]): MatchResult | u
   return exactResults.find((result) => result.serving !== null) ?? exactResults[0] ?? results[0];
 }
 
+/** Lets the amount decide between foods of one name: "bag of chips" is Crisps, not French fries. */
+export function promoteLoggableResult(results: MatchResult[]): MatchResult[] {
+  const bestResult = findBestResult(results);
+  if (results[0]?.serving || !bestResult?.serving) return results;
+  return [bestResult, ...results.filter((result) => result !== bestResult)];
+}
+
 /** Keeps only the first result for each food, and only the sections that still have one. */
 export function omitRepeatedFoods(sections: readonly FoodSection[]): FoodSection[] {
   const allResults = sections.flatMap((section) => section.results);

@@ -40,3 +40,11 @@ export const ML_BY_KITCHEN_MEASURE = new Map([
   ['tablespoon', ML_PER_FLUID_OUNCE / 2],
   ['teaspoon', ML_PER_FLUID_OUNCE / 6],
 ]);
+
+/** Sizes that apply to any drink: the imperial pint, as in the catalog, and coffee shop cups. */
+export const ML_BY_DRINK_SIZE = new Map([
+  ['pint', 568],
+  ['tall', 355],
+  ['grande', 473],
+  ['venti', 591],
+]);

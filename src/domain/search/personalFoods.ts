@@ -2,11 +2,11 @@ import { createCatalogFood } from '../food/catalogFood';
 import type { Food } from '../food/food';
 import { mergeStoredFood } from '../food/mergeStoredFood';
 import type { CatalogCandidate } from './catalogEntry';
-import type { NamedFood } from './foodMatch';
+import type { SearchableFood } from './foodMatch';
 import { createSearchName } from './searchName';
 import type { SearchTerm } from './searchTerm';
 
-export interface PersonalFood extends NamedFood {
+export interface PersonalFood extends SearchableFood {
   /** Every token of `names`, joined by spaces. */
   tokenText: string;
 }
@@ -20,8 +20,8 @@ export interface PersonalFoods {
   foodsByCatalogId: ReadonlyMap<string | null, Food>;
 }
 
-function createPersonalFood({ food, names }: NamedFood): PersonalFood {
-  return { food, names, tokenText: names.flatMap((name) => name.tokens).join(' ') };
+function createPersonalFood(food: SearchableFood): PersonalFood {
+  return { ...food, tokenText: food.names.flatMap((name) => name.tokens).join(' ') };
 }
 
 /**
@@ -33,12 +33,13 @@ export function createPersonalFoods(
   candidates: readonly CatalogCandidate[],
 ): PersonalFoods {
   const storedFoods = new Map(customizedFoods.map((food) => [food.id, food]));
-  const catalogNames = new Map(candidates.map(({ id, names }) => [id, names]));
+  const candidatesById = new Map(candidates.map((candidate) => [candidate.id, candidate]));
   const ownFoods = customizedFoods
     .filter((food) => food.source === 'user')
     .map((food) => {
-      const replacedNames = catalogNames.get(food.remoteId ?? '') ?? [];
-      return createPersonalFood({ food, names: [createSearchName(food.name), ...replacedNames] });
+      const original = candidatesById.get(food.remoteId ?? '');
+      const names = [createSearchName(food.name), ...(original?.names ?? [])];
+      return createPersonalFood({ food, names, gramsPerMl: original?.gramsPerMl ?? null });
     });
   const replacedIds = new Set(ownFoods.map(({ food }) => food.remoteId));
   const historyFoods = candidates
@@ -46,7 +47,7 @@ export function createPersonalFoods(
     .map((candidate) => {
       const catalogFood = createCatalogFood(candidate);
       const food = mergeStoredFood(catalogFood, storedFoods.get(catalogFood.id) ?? null);
-      return createPersonalFood({ food, names: candidate.names });
+      return createPersonalFood({ food, names: candidate.names, gramsPerMl: candidate.gramsPerMl });
     });
   const foodsByCatalogId = new Map(
     [...ownFoods, ...historyFoods].map(({ food }) => [food.remoteId, food]),

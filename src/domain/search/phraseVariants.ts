@@ -7,6 +7,8 @@ import { isStopWord, splitWords, stemWord } from './tokens';
 const MAX_WORD_COUNT = 5;
 const MAX_COMPOUND_LENGTH = 16;
 const MIN_WORD_LENGTH = 3;
+/** Captures `latte` in "latte no foam". */
+const EXCLUSION_PATTERN = /^(.+?),? (?:no|without) /i;
 
 /** Returns `text` with two neighboring words joined, or with its only word split in two. */
 export function listRespacedTexts(text: string): string[] {
@@ -45,6 +47,9 @@ export function listSimilarPhrases(phrase: FoodPhrase): FoodPhrase[] {
       .filter((alternative) => isPortionNoun(stemWord(alternative.foodText.toLowerCase())))
       .map((alternative) => ({ ...alternative, text, alternatives: [] }));
   }
+  const [, includedText] = EXCLUSION_PATTERN.exec(foodText) ?? [];
+  if (includedText !== undefined)
+    return [{ text, amount, foodText: includedText, alternatives: [] }];
   const words = splitWords(foodText).filter((word) => !isStopWord(word));
   if (words.length < 2 || words.length > MAX_WORD_COUNT) return [];
   const omissions = words.map((word) => [word]);

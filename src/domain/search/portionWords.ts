@@ -19,6 +19,9 @@ const CANONICAL_WORDS = new Map(
     lg: 'large',
     med: 'medium',
     regular: 'medium',
+    two: '2',
+    three: '3',
+    six: '6',
   }),
 );
 
@@ -28,7 +31,10 @@ export function tokenizePortion(text: string): string[] {
 }
 
 const SIZE_WORDS = new Set(
-  tokenizePortion('my extra small medium large mini jumbo huge thin thick heaped heaping level'),
+  tokenizePortion(
+    `my extra small medium large mini tiny jumbo huge giant massive thin thick heaped heaping level
+     share sharing family footlong tall grande venti`,
+  ),
 );
 const PORTION_NOUNS = new Set(
   tokenizePortion(
@@ -40,6 +46,7 @@ const PORTION_NOUNS = new Set(
 );
 /** These are sizes before one word ("whole pizza"), but not before two ("whole wheat pasta"). */
 const AMBIGUOUS_SIZE_PATTERN = /^(?:whole|double|single) \S+$/i;
+const NAMED_SIZE_PATTERN = /^(?:bite|fun|snack|treat|king|family)[ -]?sized?(?= |$)/i;
 const NAME_START_PATTERN = /^(?:whole (?:wheat|grain|meal)|extra (?!large|small|thick|thin))/i;
 
 export function isSizeWord(token: string): boolean {
@@ -54,6 +61,8 @@ export function isPortionNoun(token: string): boolean {
 function countPortionWords(text: string): number {
   if (NAME_START_PATTERN.test(text)) return 0;
   if (AMBIGUOUS_SIZE_PATTERN.test(text)) return 1;
+  const [namedSize] = NAMED_SIZE_PATTERN.exec(text) ?? [];
+  if (namedSize !== undefined) return namedSize.split(' ').length;
   const words = text.toLowerCase().split(' ');
   const tokens = words.map((word) => tokenizePortion(word).join(' '));
   const linkIndex = words.indexOf('of');

@@ -12,7 +12,8 @@ const MULTIPLIERS = new Map([
 /** Regular expression sources, without capturing groups. */
 export const NUMBER_SOURCE = '(?:\\d+(?:[.,]\\d*)?|[.,]\\d+)';
 export const COUNT_SOURCE = `(?:\\d+|an?|${COUNT_WORDS.join('|')})`;
-const FRACTION_SOURCE = '(?:\\d+ )?\\d+/[1-9]\\d*';
+/** The numerator has one digit, because `80/20` and `50/50` are parts of names. */
+const FRACTION_SOURCE = '(?:\\d+ )?\\d/[1-9]\\d*';
 const MULTIPLE_SOURCE = `(?:(?:an?|one|two|three) )?(?:${[...MULTIPLIERS.keys()].join('|')})s?`;
 const DIGIT_QUANTITY_SOURCE = `(?:${FRACTION_SOURCE}|${NUMBER_SOURCE})`;
 export const QUANTITY_SOURCE = `(?:${DIGIT_QUANTITY_SOURCE}|(?:${MULTIPLE_SOURCE}|${COUNT_SOURCE})(?= |$))`;
@@ -52,14 +53,20 @@ function formatSum(countText: string, fractionText: string): string {
   return (parseQuantity(countText) + parseQuantity(fractionText)).toFixed(2);
 }
 
-/** Rewrites the forms that `QUANTITY_SOURCE` lacks, so that no quantity contains "and". */
+/**
+ * Rewrites the forms that `QUANTITY_SOURCE` lacks, so that no quantity contains "and", and
+ * hyphenates those that only look like a quantity: "half fat", "2 or 3".
+ */
 export function normalizeQuantities(text: string): string {
   return text
     .replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKD').replace('⁄', '/')} `)
     .replace(/×/g, ' x ')
+    .replace(/~|\b(?:about|around|roughly|approx(?:imately|\.)?|some) /gi, ' ')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/\bhalf (?:and|&|n) half\b/gi, 'half-and-half')
+    .replace(/\b(half) (fat)\b/gi, '$1-$2')
+    .replace(/(\d) (?:or|to) (\d)/gi, '$1-$2')
     .replace(/\bhalf (?:a )?dozen\b/gi, '6')
     .replace(ADDED_FRACTION_PATTERN, (_, count: string, fraction: string) =>
       formatSum(count, fraction),

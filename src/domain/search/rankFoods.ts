@@ -1,6 +1,6 @@
 import { createCatalogFood } from '../food/catalogFood';
 import type { CatalogCandidate } from './catalogEntry';
-import type { NamedFood, RankedFood } from './foodMatch';
+import type { SearchableFood, RankedFood } from './foodMatch';
 import { prefilterFoods, type PersonalFoods } from './personalFoods';
 import { scoreMatch, scorePopularity, scoreRecency } from './ranking';
 import { containsTerms, equalsTerms, type SearchTerm } from './searchTerm';
@@ -19,17 +19,17 @@ function sortByScore<Item>(
 }
 
 function rankPersonalFoods(
-  foods: readonly NamedFood[],
+  foods: readonly SearchableFood[],
   terms: readonly SearchTerm[],
   limit: number,
 ): RankedFood[] {
   return sortByScore(foods, ({ names }, index) => scoreMatch(names, terms) + scoreRecency(index))
     .slice(0, limit)
-    .map(({ food, names }) => ({ food, names, isPersonal: true }));
+    .map(({ food, names, gramsPerMl }) => ({ food, names, gramsPerMl, isPersonal: true }));
 }
 
 /** Part of an alias is not enough: "milk" must not promote Porridge, alias "porridge with milk". */
-function isNamedByTerms({ names }: NamedFood, terms: readonly SearchTerm[]): boolean {
+function isNamedByTerms({ names }: SearchableFood, terms: readonly SearchTerm[]): boolean {
   return names.some(({ tokens }, index) =>
     index === 0 ? containsTerms(tokens, terms) : equalsTerms(tokens, terms),
   );
@@ -58,6 +58,7 @@ export function rankFoods(
   ).map((candidate) => ({
     food: foodsByCatalogId.get(candidate.id) ?? createCatalogFood(candidate),
     names: candidate.names,
+    gramsPerMl: candidate.gramsPerMl,
     isPersonal: false,
   }));
   return [...personalFoods, ...otherFoods.filter(({ food }) => !listedFoods.has(food))];

@@ -1,14 +1,20 @@
 import { normalizeServing, UNIT_PORTIONS, type Serving } from '../food/serving';
 import type { Amount, PortionAmount, UnitAmount } from './amount';
-import { findCountedOption, isPieceOption } from './countedPortion';
+import { findCountedOption } from './countedPortion';
 import type { FoodMatch } from './foodMatch';
-import { ML_BY_KITCHEN_MEASURE } from './measures';
+import { ML_BY_DRINK_SIZE, ML_BY_KITCHEN_MEASURE } from './measures';
 import { createServing, listPortionOptions, type PortionOption } from './portionOption';
 
 /** They describe the ordinary portion, so a label need not contain them. */
 const OPTIONAL_WORDS = ['medium', 'level'];
-/** They change the size of a measure, so "pint" does not match "half pint". */
+/** They change the size of a measure, so "shot" does not match "double shot". */
 const SCALING_WORDS = ['half', 'double', 'extra'];
+/** The portions that a typed noun can also mean. A piece is never a whole bar or a whole fruit. */
+const SYNONYMS_BY_NOUN = new Map([
+  ['piece', 'slice square cube wedge spear floret stick strip rasher finger fillet'.split(' ')],
+  ['strip', ['slice', 'rasher']],
+  ['rasher', ['slice']],
+]);
 
 function hasWords({ words, portion }: PortionOption, typedWords: readonly string[]): boolean {
   return (
@@ -47,6 +53,11 @@ function convertVolume(
   return null;
 }
 
+function convertWeight({ gramsPerMl }: FoodMatch, grams: number): Serving | null {
+  if (gramsPerMl === null) return null;
+  return { portion: UNIT_PORTIONS.metric.ml, quantity: Math.round(grams / gramsPerMl) };
+}
+
 function resolvePortionAmount(
   options: readonly PortionOption[],
   match: FoodMatch,
@@ -63,9 +74,11 @@ function resolvePortionAmount(
   if (requiredWords.length < words.length) {
     return resolvePortionAmount(options, match, { ...amount, words: requiredWords });
   }
-  const pieceOption = words.join(' ') === 'piece' ? options.find(isPieceOption) : undefined;
-  if (pieceOption !== undefined) return createServing(pieceOption, quantity);
-  const measureMl = ML_BY_KITCHEN_MEASURE.get(words.join(' '));
+  const measure = words.join(' ');
+  const synonymOption = options.find(({ noun }) => SYNONYMS_BY_NOUN.get(measure)?.includes(noun));
+  if (synonymOption !== undefined) return createServing(synonymOption, quantity);
+  const drinkMl = match.food.baseUnit === 'ml' ? ML_BY_DRINK_SIZE.get(measure) : undefined;
+  const measureMl = drinkMl ?? ML_BY_KITCHEN_MEASURE.get(measure);
   return measureMl === undefined ? null : convertVolume(options, match, quantity * measureMl);
 }
 
@@ -77,7 +90,8 @@ function resolveUnitAmount(
   const { portions, factor } = unit;
   const portion = portions[match.food.baseUnit];
   if (portion !== undefined) return { portion, quantity: quantity * factor };
-  return portions.ml ? convertVolume(options, match, quantity * factor * portions.ml.amount) : null;
+  if (portions.ml) return convertVolume(options, match, quantity * factor * portions.ml.amount);
+  return portions.g ? convertWeight(match, quantity * factor * portions.g.amount) : null;
 }
 
 /** Applies `amount` to a food. Null when the food lacks that portion or it is out of range. */

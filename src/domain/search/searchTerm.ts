@@ -32,7 +32,7 @@ export function getSharedPrefix({ prefix, tokens }: SearchTerm): string {
   return sharedPrefix;
 }
 
-function matchesTerm(token: string, term: SearchTerm): boolean {
+export function matchesTerm(token: string, term: SearchTerm): boolean {
   return token.startsWith(term.prefix) || term.tokens.includes(token);
 }
 

@@ -2,10 +2,13 @@ import { parseLeadingAmount, parseLeadingQuantity } from './amount';
 import { parseFoodPhrase } from './foodPhrase';
 import { UNIT_SOURCE } from './measures';
 
+/** Matches a connecting word, or punctuation other than a decimal comma. */
+export const LIST_SEPARATOR_SOURCE =
+  '[,;]? (?:and|with|plus|on|&) | ?[;+] ?| ?,(?!\\d) ?|(?<=\\D),';
+
 /** Each captures its separator. They apply in turn, to the parts that the previous one left. */
 const SEPARATOR_PATTERNS = [
-  // A connecting word, or punctuation other than a decimal comma.
-  /([,;]? (?:and|with|plus|on|&) | ?[;+] ?| ?,(?!\d) ?|(?<=\D),)/i,
+  new RegExp(`(${LIST_SEPARATOR_SOURCE})`, 'i'),
   // The space before a number: "100g chicken 200g rice".
   /(?<!\d|\d ?x)( )(?=\d)/i,
   // The space after a weight: "chicken 100g rice 200g".

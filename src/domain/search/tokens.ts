@@ -5,6 +5,8 @@ const STOP_WORDS = new Set(['and', 'with', 'of', 'in', 'on', 'the', 'n']);
 
 /** The first matching rule applies. */
 const STEM_RULES: readonly (readonly [RegExp, string])[] = [
+  // This plural names another food than its singular.
+  [/^chocolates$/, '$&'],
   [/(..[^aeiou])(?:ies|ie|is|ys|y)$/, '$1i'],
   [/(..(?:ch|sh|ss|x|o))es?$/, '$1'],
   [/(.[al])ves$/, '$1f'],

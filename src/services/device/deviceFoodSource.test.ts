@@ -7,8 +7,6 @@ import { createTestDatabase } from '../../../test/createTestDatabase';
 import { SAMPLE_CATALOG } from '../../../test/sampleCatalog';
 import { createDeviceFoodSource } from './deviceFoodSource';
 
-// Metro turns an asset into its registry index, and Jest's preset does so only for media files.
-jest.mock('../../../assets/foods.csv', () => 1);
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));

@@ -27,10 +27,12 @@ export function createFoodSource(database: SqlExecutor, catalog = EMPTY_CATALOG)
     index: PersonalIndex,
   ): Promise<FoodMatch[]> {
     const candidates = await catalog.findCandidates(terms);
-    return rankFoods(index, candidates, terms).map(({ food, names, isPersonal }) => ({
+    return rankFoods(index, candidates, terms).map(({ food, names, gramsPerMl, isPersonal }) => ({
       food,
       names,
+      gramsPerMl,
       isPersonal,
+      terms,
       isExact: hasExactName(names, terms),
       lastServing: restoreServing(food, index.lastServings.get(food.id)),
     }));

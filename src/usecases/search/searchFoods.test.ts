@@ -88,6 +88,7 @@ describe('ranking', () => {
     ['O’Brien’s wrap', "o'brien"],
     ['Overnight bircher', 'brcher overnight'],
     ['Борщ', 'бор'],
+    ['Egg, toast and banana', 'egg, toast'],
   ])('the own food %s is found by "%s"', async (name, text) => {
     await storeFood({ ...BOILED_EGG, name });
 
@@ -134,6 +135,18 @@ describe('amounts', () => {
       expect(formatFoodResult(await getTopResult(name))).toBe(`${name}: 1 egg`);
     },
   );
+
+  test('grams do not apply to an own drink, which has no density', async () => {
+    await storeFood({ ...BOILED_EGG, name: 'Lassi', baseUnit: 'ml' });
+
+    expect((await getTopResult('200g lassi')).serving).toBeNull();
+  });
+
+  test('a small weight of an own porridge is not replaced with oats', async () => {
+    await storeFood({ ...BOILED_EGG, name: 'Porridge' });
+
+    expect(formatFoodResult(await getTopResult('40g porridge'))).toBe('Porridge: 40 g');
+  });
 
   test('a count does not apply to a food without portions', async () => {
     await storeFood({ ...BOILED_EGG, portions: [] });

@@ -3,7 +3,7 @@ import { parseFoodQuery, type FoodQuery } from '../../domain/search/foodQuery';
 import { createSearchOutcome, type SearchOutcome } from '../../domain/search/searchOutcome';
 import type { FoodSource } from '../../services/foodSource';
 import { readFoodSource, type SearchServices, type SourceStatus } from './readFoodSource';
-import { searchPhrase } from './searchPhrase';
+import { searchList } from './searchList';
 
 /** Keeps the query in one piece when it is the name of a food, such as "Tea with 2 sugars". */
 async function listPhrases(foodSource: FoodSource, query: FoodQuery): Promise<FoodPhrase[]> {
@@ -18,7 +18,7 @@ export function searchFoods(
   const query = parseFoodQuery(text);
   return readFoodSource(services, async ({ foodSource }) => {
     const phrases = await listPhrases(foodSource, query);
-    const items = await Promise.all(phrases.map((phrase) => searchPhrase(foodSource, phrase)));
-    return createSearchOutcome(items, query.quickAdd);
+    const lists = await Promise.all(phrases.map((phrase) => searchList(foodSource, phrase)));
+    return createSearchOutcome(lists.flat(), query.quickAdd);
   });
 }

@@ -1,7 +1,9 @@
 import type { Interpretation } from '../../domain/search/amount';
 import { applyPhrase, type PhraseMatches } from '../../domain/search/applyPhrase';
+import { findDryIngredientName } from '../../domain/search/dryIngredient';
 import type { FoodMatch } from '../../domain/search/foodMatch';
 import type { FoodPhrase } from '../../domain/search/foodPhrase';
+import { promoteLoggableResult } from '../../domain/search/foodResult';
 import { listRespacedTexts, listSimilarPhrases } from '../../domain/search/phraseVariants';
 import type { PhraseResults } from '../../domain/search/searchOutcome';
 import type { FoodSource } from '../../services/foodSource';
@@ -30,6 +32,21 @@ async function findMatches(foodSource: FoodSource, text: string): Promise<FoodMa
   return matches;
 }
 
+/** Replaces the catalog matches of "40g porridge" with those of its dry ingredient. */
+async function findWeighedMatches(
+  foodSource: FoodSource,
+  interpretation: Interpretation,
+): Promise<FoodMatch[]> {
+  const matches = await findMatches(foodSource, interpretation.foodText);
+  const ingredientName = findDryIngredientName(interpretation);
+  if (ingredientName === undefined) return matches;
+  const ingredientMatches = await foodSource.searchFoods(ingredientName);
+  return [
+    ...matches.filter(({ food }) => food.source === 'user'),
+    ...ingredientMatches.filter(({ food }) => food.source !== 'user'),
+  ];
+}
+
 async function findSimilarMatches(
   foodSource: FoodSource,
   phrase: FoodPhrase,
@@ -49,10 +66,10 @@ export async function searchPhrase(
   phrase: FoodPhrase,
 ): Promise<PhraseResults> {
   const wholeName = await findWholeName(foodSource, phrase);
-  const matches = await findMatches(foodSource, (wholeName ?? phrase).foodText);
+  const matches = await findWeighedMatches(foodSource, wholeName ?? phrase);
   const isApproximate = matches.length === 0;
   const phraseMatches = isApproximate
     ? await findSimilarMatches(foodSource, phrase)
     : { phrase, wholeName, matches };
-  return { phrase, results: applyPhrase(phraseMatches), isApproximate };
+  return { phrase, results: promoteLoggableResult(applyPhrase(phraseMatches)), isApproximate };
 }
