@@ -28,6 +28,8 @@ async function storeTotals(transaction: SqlExecutor, time: number): Promise<stri
     endedAt: recording.stateChangedAt,
     movingSec,
     kcal: calculateActivityKcal(type, currentWeightKg, movingSec),
+    // A resumed activity still has the step count of its previous finish.
+    steps: null,
     thumbnailPath: createThumbnailPath(await selectTrackPoints(transaction, activityId)),
   });
   return activityId;
@@ -52,8 +54,13 @@ export async function finishRecording(services: FinishServices): Promise<string>
     storeTotals(transaction, clock.getTime()),
   );
   await locationTracker.stopUpdates();
-  const steps = await countActivitySteps(services, activityId);
-  await updateActivity(database, activityId, { steps });
+  try {
+    const steps = await countActivitySteps(services, activityId);
+    await updateActivity(database, activityId, { steps });
+  } catch (error) {
+    // The totals are committed, and an activity is valid without a step count.
+    console.warn(`Storing the step count of activity ${activityId} failed`, error);
+  }
   return activityId;
 }
 
