@@ -1,15 +1,20 @@
-import type { Clock } from '../../src/services/clock';
+import { selectActiveActivity } from '../../src/database/activityRepository';
+import type { Activity } from '../../src/domain/tracking/activity';
 import type { PermissionState } from '../../src/services/permission';
+import type { Services } from '../../src/services/services';
 import type { StepAccess, StepCounter } from '../../src/services/stepCounter';
-import { countSampleSteps } from './sampleSteps';
+import { countPlaybackSteps, countSampleSteps } from './sampleSteps';
 
+/** Counts the sample user's daily steps, plus the steps of GPS playback. */
 export class FakeStepCounter implements StepCounter {
   access: StepAccess;
   hasReadFailure = false;
   private readonly stepListeners = new Set<(stepCount: number) => void>();
+  /** Keyed by id. An activity stays here after it is saved or discarded. */
+  private readonly playedActivities = new Map<string, Activity>();
 
   constructor(
-    private readonly clock: Clock,
+    private readonly host: Pick<Services, 'database' | 'clock'>,
     permission: PermissionState,
   ) {
     this.access = permission === 'granted' ? 'history' : permission;
@@ -31,7 +36,14 @@ export class FakeStepCounter implements StepCounter {
 
   async countSteps(startTime: number, endTime: number): Promise<number | null> {
     if (this.hasReadFailure || this.access !== 'history') return null;
-    return countSampleSteps(startTime, Math.min(endTime, this.clock.getTime()));
+    const activeActivity = await selectActiveActivity(this.host.database);
+    if (activeActivity !== null) this.playedActivities.set(activeActivity.id, activeActivity);
+
+    const elapsedEndTime = Math.min(endTime, this.host.clock.getTime());
+    return [...this.playedActivities.values()].reduce(
+      (stepCount, activity) => stepCount + countPlaybackSteps(activity, startTime, elapsedEndTime),
+      countSampleSteps(startTime, elapsedEndTime),
+    );
   }
 
   subscribeToSteps(listener: (stepCount: number) => void): () => void {

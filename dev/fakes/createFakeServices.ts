@@ -37,7 +37,7 @@ export function createFakeServices<Host extends HostServices>(
     mapProvider: new FakeMapProvider(),
     operatingSystem: new FakeOperatingSystem(),
     reminderScheduler: new FakeReminderScheduler(permission),
-    stepCounter: new FakeStepCounter(host.clock, permission),
+    stepCounter: new FakeStepCounter(host, permission),
     TimePicker: FakeTimePicker,
   };
 }

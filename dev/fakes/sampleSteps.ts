@@ -6,7 +6,11 @@ import {
   type LocalDate,
 } from '../../src/domain/dates/localDate';
 import { calculateFraction } from '../../src/domain/numbers/arithmetic';
+import type { Activity, ActivityType } from '../../src/domain/tracking/activity';
 import { createRandomGenerator } from '../random';
+import { TYPICAL_SPEED_MPS } from '../tracking/RouteSimulator';
+
+export const STEP_LENGTH_M: Record<ActivityType, number> = { run: 1.02, walk: 0.73 };
 
 const DAILY_STEPS_RANGE = { min: 4200, max: 12_400 };
 
@@ -28,4 +32,13 @@ export function countSampleSteps(startTime: number, endTime: number): number {
       stepCount + countStepsUntil(date, endTime) - countStepsUntil(date, startTime),
     0,
   );
+}
+
+/** Returns the steps of a played-back `activity` between two times in epoch milliseconds. */
+export function countPlaybackSteps(activity: Activity, startTime: number, endTime: number): number {
+  const { type, state, startedAt, endedAt, distanceM } = activity;
+  const finishedAt = state === 'finished' ? endedAt : null;
+  const overlapMs = Math.min(endTime, finishedAt ?? endTime) - Math.max(startTime, startedAt);
+  const overlapDistanceM = (TYPICAL_SPEED_MPS[type] * Math.max(0, overlapMs)) / 1000;
+  return Math.round(Math.min(overlapDistanceM, distanceM) / STEP_LENGTH_M[type]);
 }

@@ -6,6 +6,7 @@ import { calculateActivityKcal, type ActivityType } from '../../src/domain/track
 import { calculateDistanceM, unprojectPoint } from '../../src/domain/tracking/coordinate';
 import { createThumbnailPath } from '../../src/domain/tracking/routeThumbnail';
 import type { TrackPoint } from '../../src/domain/tracking/trackPoint';
+import { STEP_LENGTH_M } from '../fakes/sampleSteps';
 import { TYPICAL_SPEED_MPS } from '../tracking/RouteSimulator';
 import { GRID_ORIGIN } from '../tracking/streetGrid';
 import { generateStreetLoop, getLoopPosition } from '../tracking/streetLoop';
@@ -25,7 +26,6 @@ const WEEKLY_ROUTINES: Partial<Record<number, Routine>> = {
   1: { type: 'run', startTime: '18:05', lengthM: 5400, probability: 0.75 },
   3: { type: 'walk', startTime: '12:20', lengthM: 2900, probability: 0.65 },
 };
-const STEP_LENGTH_M: Record<ActivityType, number> = { run: 1.02, walk: 0.73 };
 /** A track stops short of its start, so that both markers show. */
 const LOOP_FRACTION = 0.97;
 const MAX_START_DELAY_MS = 25 * 60_000;

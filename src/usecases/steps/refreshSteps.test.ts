@@ -7,7 +7,7 @@ import { refreshSteps } from './refreshSteps';
 
 async function createFixture(stepCount: number | null) {
   const storageServices = await seedProfile(createStorageServices());
-  const stepCounter = new FakeStepCounter(storageServices.clock, 'granted');
+  const stepCounter = new FakeStepCounter(storageServices, 'granted');
   return {
     services: { ...storageServices, stepCounter },
     countSteps: jest.spyOn(stepCounter, 'countSteps').mockResolvedValue(stepCount),
