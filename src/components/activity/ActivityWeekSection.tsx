@@ -8,7 +8,11 @@ import {
   type LocalDate,
 } from '../../domain/dates/localDate';
 import type { DateFormatter } from '../../domain/locale/dateFormatter';
-import { getActivityTitle, type ActivityWeek } from '../../domain/tracking/activityHistory';
+import {
+  getActivityTitle,
+  sumActivityTotals,
+  type ActivityWeek,
+} from '../../domain/tracking/activityHistory';
 import { formatDuration } from '../../domain/tracking/pace';
 import { useDisplayUnits } from '../../hooks/profile';
 import { useOpenActivity } from '../../hooks/trackingNavigation';
@@ -41,12 +45,13 @@ export function ActivityWeekSection({ week }: { week: ActivityWeek }): ReactNode
   const openActivity = useOpenActivity();
   const distanceUnit = { ...useDisplayUnits().distance, decimalCount: 1 };
   const { formatDate, formatNumber, formatWithUnit } = formatter;
+  const totals = sumActivityTotals(week.activities, distanceUnit);
 
   return (
     <View style={styles.section}>
       <SectionHeader
         title={formatWeekTitle(week.weekStart, today, formatter)}
-        detail={`${formatWithUnit(week.distanceM, distanceUnit)} · ${formatNumber(week.kcal)} kcal`}
+        detail={`${formatWithUnit(totals.distanceM, distanceUnit)} · ${formatNumber(totals.kcal)} kcal`}
       />
       <ListCard>
         {week.activities.map((activity) => (

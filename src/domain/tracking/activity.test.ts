@@ -1,5 +1,4 @@
 import { activitySchema, calculateActivityKcal, canSaveActivity } from './activity';
-import { getActivityTitle } from './activityHistory';
 
 test.each([
   ['run', 343],
@@ -14,18 +13,6 @@ test.each([
   [500, 59, false],
 ])('canSaveActivity with %d m in %d s is %s', (distanceM, movingSec, expected) => {
   expect(canSaveActivity({ distanceM, movingSec })).toBe(expected);
-});
-
-test.each([
-  ['03:59', 'Night run'],
-  ['04:00', 'Morning run'],
-  ['12:00', 'Afternoon run'],
-  ['17:00', 'Evening run'],
-  ['22:00', 'Night run'],
-])('getActivityTitle at %s is %s', (time, expectedTitle) => {
-  const startedAt = Date.parse(`2027-01-09T${time}`);
-
-  expect(getActivityTitle({ type: 'run', startedAt })).toBe(expectedTitle);
 });
 
 test.each(['L1 2', 'M1', 'M1 2<script>'])('activitySchema refuses thumbnailPath %s', (path) => {

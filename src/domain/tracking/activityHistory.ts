@@ -1,4 +1,5 @@
 import { getWeekStart, type LocalDate } from '../dates/localDate';
+import { convertFromMetric, convertToMetric, type DisplayUnit } from '../units/units';
 import type { Activity } from './activity';
 
 const DAY_PERIODS = [
@@ -7,7 +8,9 @@ const DAY_PERIODS = [
   { name: 'Evening', startHour: 17, endHour: 22 },
 ];
 
-export interface ActivityWeek extends Pick<Activity, 'distanceM' | 'kcal'> {
+type ActivityTotals = Pick<Activity, 'distanceM' | 'kcal'>;
+
+export interface ActivityWeek {
   weekStart: LocalDate;
   activities: Activity[];
 }
@@ -22,16 +25,28 @@ export function getActivityTitle({
   return `${period?.name ?? 'Night'} ${type}`;
 }
 
-/** Keeps the order of `activities`. `kcal` sums rounded values, so that the rows add up to it. */
+/** Keeps the order of `activities`. */
 export function groupByWeek(activities: readonly Activity[], firstWeekday: number): ActivityWeek[] {
   const weeks = new Map<LocalDate, ActivityWeek>();
   for (const activity of activities) {
     const weekStart = getWeekStart(activity.date, firstWeekday);
-    const week = weeks.get(weekStart) ?? { weekStart, activities: [], distanceM: 0, kcal: 0 };
+    const week = weeks.get(weekStart) ?? { weekStart, activities: [] };
     week.activities.push(activity);
-    week.distanceM += activity.distanceM;
-    week.kcal += Math.round(activity.kcal);
     weeks.set(weekStart, week);
   }
   return [...weeks.values()];
+}
+
+/** Sums the values as they are displayed, so that the rows of a list add up to its total. */
+export function sumActivityTotals(
+  activities: readonly ActivityTotals[],
+  distanceUnit: DisplayUnit,
+): ActivityTotals {
+  let distance = 0;
+  let kcal = 0;
+  for (const activity of activities) {
+    distance += convertFromMetric(activity.distanceM, distanceUnit);
+    kcal += Math.round(activity.kcal);
+  }
+  return { distanceM: convertToMetric(distance, distanceUnit), kcal };
 }
