@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { Text } from '../ui/Text';
 
 const AXIS_LABELS = ['Midnight', 'Noon', 'Midnight'];
-const TICK_WIDTH = 4;
+const TICK_WIDTH = 3;
 
 interface ReminderTimelineProps {
   times: readonly ClockTime[];

@@ -21,10 +21,12 @@ import { WaterTotal } from './WaterTotal';
 
 /** Below this window width the tile is left out, so that a four-digit total fits on one line. */
 const MIN_TILE_WINDOW_WIDTH = 360;
+/** Without a `flexBasis`, Yoga gives a row with a growing child the full width. */
+const MIN_SUMMARY_WIDTH = 150;
 
 function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number }): ReactNode {
   const navigation = useStackNavigation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const profile = useProfile();
   const { volume } = useDisplayUnits();
@@ -44,7 +46,7 @@ function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number 
       <PressableScale
         aria-label={`Water: ${totalText}/${formatVolume(profile.waterGoalMl)}`}
         onPress={openLog}
-        style={styles.summary}
+        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
       >
         {width >= MIN_TILE_WINDOW_WIDTH && (
           <WaterTile icon={isWaterGoalReached(totalMl, profile) ? 'checkmark-circle' : 'water'} />
