@@ -38,5 +38,6 @@ test('step cards in every state', async ({ page }) => {
   await page.evaluate(() => previewServices.stepCounter.emitSteps(412));
   await captureStepCards(page, '5-live');
   await setStepAccess(page, 'history');
+  await page.getByText('steps today').waitFor();
   await captureStepCards(page, '6-history');
 });

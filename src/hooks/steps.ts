@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { selectDailySteps } from '../database/stepsRepository';
 import { addDays, DAYS_PER_WEEK, listDates, type LocalDate } from '../domain/dates/localDate';
 import type { DailySteps } from '../domain/steps/dailySteps';
@@ -48,7 +49,13 @@ export function useStepStatus(refetchInterval: number | false = false): UseQuery
   });
 }
 
-/** `useStepStatus` for a card: it refreshes for as long as the card's screen is focused. */
+/** `useStepStatus` for a card: it refreshes on focus, and polls while the screen is focused. */
 export function usePolledStepStatus(): UseQueryResult<StepStatus> {
-  return useStepStatus(useIsFocused() && REFRESH_INTERVAL_MS);
+  const isFocused = useIsFocused();
+  const query = useStepStatus(isFocused && REFRESH_INTERVAL_MS);
+  const { refetch } = query;
+  useEffect(() => {
+    if (isFocused) void refetch({ cancelRefetch: false });
+  }, [isFocused, refetch]);
+  return query;
 }

@@ -8,7 +8,7 @@ import {
   enableReminders,
   NOTIFICATIONS_OFF_TEXT,
   openWaterTab,
-} from '../waterActions';
+} from '../waterSteps';
 
 test('acceptance check 7: a denied permission links to the settings and schedules nothing', async () => {
   const { database, operatingSystem, reminderScheduler } = await openWaterTab('denied');

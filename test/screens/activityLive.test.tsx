@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectActiveActivity } from '../../src/database/activityRepository';
 import type { LocationAccess } from '../../src/services/locationTracker';
-import { flushUpdates, pressButton } from '../renderApp';
+import { emitForeground } from '../emitForeground';
+import { pressButton } from '../renderApp';
 import { createTrackingServices } from '../trackingServices';
 import { advanceToNextPoll, relaunchAfterKill, startWalk, walkEast } from '../trackingSteps';
 
@@ -37,8 +38,7 @@ test('turning location services on in the settings makes the walk startable', as
   const { locationTracker, operatingSystem } = await startWalkWithAccess('servicesOff');
 
   await pressButton('Open settings');
-  act(() => operatingSystem.emitForeground());
-  await flushUpdates();
+  await emitForeground({ operatingSystem });
   await pressButton('Start walk');
 
   expect(locationTracker.isUpdating).toBe(true);
@@ -64,14 +64,26 @@ test('Weak GPS shows when the fixes stop', async () => {
   expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
 });
 
-test('losing location access during a walk shows a warning', async () => {
-  const { locationTracker, operatingSystem } = await startWalk(await createTrackingServices());
+test.each([
+  ['servicesOff', 'Location services are off'],
+  ['approximate', 'Precise location is off'],
+  ['denied', 'Location access is off'],
+  ['undetermined', 'Location access is off'],
+] as const)('access that becomes %s during a walk shows "%s"', async (access, expectedTitle) => {
+  const services = await startWalk(await createTrackingServices());
 
-  locationTracker.permission = 'servicesOff';
-  act(() => operatingSystem.emitForeground());
-  await flushUpdates();
+  services.locationTracker.permission = access;
+  await emitForeground(services);
 
-  expect(screen.getByText('Precise location is off')).toBeOnTheScreen();
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('a pause shows the average pace', async () => {
+  await walkEast(await startWalk(await createTrackingServices()));
+
+  await pressButton('Pause');
+
+  expect(screen.getByLabelText('Average /km: 12:00')).toBeOnTheScreen();
 });
 
 test('recording continues on the tabs, and the bar leads back', async () => {

@@ -3,8 +3,8 @@ import { selectDailySteps } from '../../src/database/stepsRepository';
 import type { StepAccess } from '../../src/services/stepCounter';
 import { seedProfile, TEST_DATE } from '../createStorageServices';
 import { createTestServices } from '../createTestServices';
+import { emitForeground } from '../emitForeground';
 import { advanceTimers, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
-import { emitForeground } from '../waterActions';
 
 async function renderSteps(access: StepAccess, stepCount: number | null = 6482) {
   const services = await seedProfile(createTestServices());
@@ -58,6 +58,16 @@ test('the count refreshes while the card is visible', async () => {
   await flushUpdates();
 
   expect(getButton('Steps: 6,500')).toBeOnTheScreen();
+});
+
+test('the count refreshes as soon as a card becomes visible again', async () => {
+  const { countSteps } = await renderSteps('history');
+  await pressControl('tab', 'Water');
+  countSteps.mockResolvedValue(9000);
+
+  await pressControl('tab', 'Today');
+
+  expect(getButton('Steps: 9,000')).toBeOnTheScreen();
 });
 
 test('the counter is not polled while no card is visible', async () => {

@@ -9,7 +9,7 @@ import {
   pressControl,
   renderOnboardedApp,
 } from '../renderApp';
-import { addCustomAmount, openWaterTab } from '../waterActions';
+import { addCustomAmount, openWaterTab } from '../waterSteps';
 
 async function selectDay(label: RegExp) {
   fireEvent.press(screen.getByLabelText(label));

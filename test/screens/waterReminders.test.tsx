@@ -3,6 +3,7 @@ import { selectReminderSettings } from '../../src/database/reminderRepository';
 import { captureConsole } from '../captureConsole';
 import { seedProfile, TEST_DATE } from '../createStorageServices';
 import { createTestServices } from '../createTestServices';
+import { emitForeground } from '../emitForeground';
 import {
   advanceTimers,
   fillField,
@@ -14,11 +15,10 @@ import {
 import { TEST_LOCALE } from '../testLocale';
 import {
   addCustomAmount,
-  emitForeground,
   enableReminders,
   NOTIFICATIONS_OFF_TEXT,
   openWaterTab,
-} from '../waterActions';
+} from '../waterSteps';
 
 async function renderEnabledReminders() {
   const services = await openWaterTab();

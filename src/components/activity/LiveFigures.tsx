@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateActivityKcal } from '../../domain/tracking/activity';
-import { formatDuration, formatPace } from '../../domain/tracking/pace';
+import { calculatePace, formatDuration, formatPace } from '../../domain/tracking/pace';
 import { convertFromMetric } from '../../domain/units/units';
 import { useDisplayUnits, useProfile } from '../../hooks/profile';
 import { useMovingSec } from '../../hooks/recording';
@@ -19,6 +19,8 @@ export function LiveFigures({ live }: { live: LiveRecording }): ReactNode {
   const movingSec = useMovingSec(recording);
   const kcal = calculateActivityKcal(recording.type, useProfile().currentWeightKg, movingSec);
   const distance = formatNumber(convertFromMetric(recording.distanceM, unit), unit.decimalCount);
+  const isRecording = recording.state === 'recording';
+  const averagePace = calculatePace({ distanceM: recording.distanceM, movingSec });
   return (
     <View style={styles.figures}>
       <View
@@ -27,13 +29,19 @@ export function LiveFigures({ live }: { live: LiveRecording }): ReactNode {
         aria-label={`Distance: ${distance} ${unit.symbol}`}
         style={styles.distance}
       >
-        <Figure variant="readout" value={distance} unit={unit.symbol} isTabular />
+        <Figure
+          variant="readout"
+          value={distance}
+          unit={unit.symbol}
+          color={isRecording ? 'onSurface' : 'onSurfaceVariant'}
+          isTabular
+        />
       </View>
       <StatRow>
         <Stat label="Time" value={formatDuration(movingSec)} {...STAT_PROPS} />
         <Stat
-          label={`Pace /${unit.symbol}`}
-          value={formatPace(currentPace, unit)}
+          label={`${isRecording ? 'Pace' : 'Average'} /${unit.symbol}`}
+          value={formatPace(isRecording ? currentPace : averagePace, unit)}
           {...STAT_PROPS}
         />
         <Stat label="kcal" value={formatNumber(kcal)} {...STAT_PROPS} />

@@ -3,6 +3,7 @@ import type { Recording } from '../../domain/tracking/recording';
 import { useLocationAccess } from '../../hooks/locationAccess';
 import { useStackNavigation } from '../../navigation/stack';
 import { Banner } from '../ui/Banner';
+import { LOCATION_ACCESS_GUIDES } from './locationAccessGuides';
 
 interface LiveNoticeProps {
   recording: Recording;
@@ -31,8 +32,8 @@ export function LiveNotice({
     <Banner
       tone="warning"
       icon="location"
-      title="Precise location is off"
-      message="Turn it on to keep measuring your route."
+      title={LOCATION_ACCESS_GUIDES[access === 'undetermined' ? 'denied' : access].title}
+      message="Your route isn’t being measured."
       onPress={() => navigation.replace('LocationAccess', { type })}
     />
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Route } from '../../domain/tracking/route';
 import { useMapStatus } from '../../hooks/useMapStatus';
 import { useServices } from '../../hooks/useServices';
@@ -8,6 +8,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles, useActiveColorScheme } from '../../theme/useTheme';
 import { Text } from '../ui/Text';
 import { IconTile } from '../ui/Tile';
+import { MapBackground } from './MapBackground';
 import { RouteDrawing } from './RouteDrawing';
 
 const NO_INSETS = { top: 0, bottom: 0 };
@@ -17,7 +18,7 @@ interface RouteMapProps extends Partial<Omit<RouteViewProps, 'route'>> {
   route: Route | null;
 }
 
-/** The street map draws no line until its style has loaded, so the SVG route covers it till then. */
+/** The street map draws no line until its style has loaded, so the SVG route covers it meanwhile. */
 function RouteLayers({
   hasStreetMap,
   ...props
@@ -29,9 +30,9 @@ function RouteLayers({
     <>
       {hasStreetMap && <StreetMap {...props} onLoad={() => setIsStreetMapLoaded(true)} />}
       {!(hasStreetMap && isStreetMapLoaded) && (
-        <View style={[StyleSheet.absoluteFill, styles.map]}>
+        <MapBackground>
           <RouteDrawing {...props} />
-        </View>
+        </MapBackground>
       )}
     </>
   );
@@ -46,12 +47,14 @@ export function RouteMap(props: RouteMapProps): ReactNode {
   return (
     <View style={styles.map}>
       {route === null ? (
-        <View style={[styles.empty, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-          <IconTile icon="navigate-outline" size={56} background="surface" />
-          <Text color="onSurfaceVariant" align="center">
-            Your route appears here once GPS finds you. Open sky helps.
-          </Text>
-        </View>
+        <MapBackground>
+          <View style={[styles.empty, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+            <IconTile icon="navigate-outline" size={56} background="surface" />
+            <Text color="onSurfaceVariant" align="center">
+              Your route appears here once GPS finds you. Open sky helps.
+            </Text>
+          </View>
+        </MapBackground>
       ) : (
         <RouteLayers
           // Each color scheme has its own map style, which can fail to load.

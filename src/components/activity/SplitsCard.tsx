@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { calculateFraction } from '../../domain/numbers/arithmetic';
-import { calculateSplits, formatPace, type Interval } from '../../domain/tracking/pace';
+import {
+  calculateSplitPace,
+  calculateSplits,
+  findFastestPace,
+  formatPace,
+  type Interval,
+} from '../../domain/tracking/pace';
 import { convertFromMetric } from '../../domain/units/units';
 import type { ActivityDetails } from '../../hooks/activities';
 import { useDisplayUnits } from '../../hooks/profile';
@@ -15,10 +21,6 @@ import { Text } from '../ui/Text';
 const COLUMN_WIDTH = 44;
 const SLOWER_BAR_OPACITY = 0.35;
 
-function getSplitPace({ movingSec, distanceM }: Interval): number {
-  return movingSec / distanceM;
-}
-
 /** One row per kilometer or mile. A bar's length is its split's speed, relative to the fastest. */
 export function SplitsCard({ activity, points }: ActivityDetails): ReactNode {
   const styles = useStyles();
@@ -28,14 +30,10 @@ export function SplitsCard({ activity, points }: ActivityDetails): ReactNode {
   const columnStyle = { minWidth: COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.body) };
   const splits = calculateSplits(points, activity.movingSec, unit.metricValue);
   if (splits.length === 0) return null;
-  // A short final split has an unreliable pace, so it sets the scale only when it is alone.
-  const comparedSplits = splits.filter(
-    (split, index) => index === 0 || split.distanceM === unit.metricValue,
-  );
-  const fastestPace = Math.min(...comparedSplits.map(getSplitPace));
+  const fastestPace = findFastestPace(splits, unit.metricValue);
 
   function renderSplit(split: Interval, index: number): ReactNode {
-    const pace = getSplitPace(split);
+    const pace = calculateSplitPace(split);
     const isPartial = split.distanceM < unit.metricValue;
     const name = isPartial ? `Last ${formatWithUnit(split.distanceM, unit)}` : `Split ${index + 1}`;
     return (

@@ -1,5 +1,5 @@
-import type { LiveRecording } from '../../usecases/tracking/readLiveRecording';
 import type { Tone } from '../../theme/colors';
+import type { LiveRecording } from '../../usecases/tracking/readLiveRecording';
 import type { IconName } from '../ui/Icon';
 
 interface RecordingStatus {

@@ -29,7 +29,8 @@ export function WeeklyStepsCard(): ReactNode {
             <Banner
               tone="warning"
               icon="refresh"
-              title="Your steps didn’t update. Tap to try again"
+              title="Your steps didn’t update"
+              message="Tap to try again."
               onPress={() => refetchStatus()}
             />
           )}

@@ -68,7 +68,7 @@ function skipNearbyFix(track: Track, lastPoint: TrackPoint, fix: LocationFix): T
   });
 }
 
-/** Skipping nearby fixes cuts the tip off a turnaround. This restores it once `fix` leads back. */
+/** Stores `furthestSkippedFix` as the turning point when `fix` reverses the direction of travel. */
 function acceptTurnaround(track: Track, fix: LocationFix): Track {
   const { furthestSkippedFix } = track.recording;
   const lastPoint = getSegmentPoint(track, -1);

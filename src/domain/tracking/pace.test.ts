@@ -3,6 +3,7 @@ import { DISPLAY_UNITS } from '../units/units';
 import {
   calculateCurrentPace,
   calculateSplits,
+  findFastestPace,
   formatDuration,
   formatPace,
   getPaceWindow,
@@ -63,6 +64,19 @@ test('calculateSplits excludes the time and distance of a pause', () => {
 
 test('calculateSplits omits a remainder of a few meters', () => {
   expect(listRoundedSplits([createPoint(0, 0), createPoint(301, 1004)], 301)).toHaveLength(1);
+});
+
+test('findFastestPace ignores a faster partial split', () => {
+  const splits = [
+    { distanceM: 1000, movingSec: 300 },
+    { distanceM: 20, movingSec: 2 },
+  ];
+
+  expect(findFastestPace(splits, 1000)).toBe(0.3);
+});
+
+test('findFastestPace uses a partial split when there is no full split', () => {
+  expect(findFastestPace([{ distanceM: 500, movingSec: 200 }], 1000)).toBe(0.4);
 });
 
 test('the current pace covers only the last 30 seconds', () => {

@@ -12,7 +12,7 @@ const MIN_PACE_DISTANCE_M = 10;
 /** Seconds per meter. Null when there is too little movement to calculate it. */
 export type Pace = number | null;
 
-/** A stretch of an activity: the whole of it, or one split. */
+/** The totals of a whole activity, or of one split. */
 export interface Interval {
   distanceM: number;
   movingSec: number;
@@ -80,6 +80,17 @@ export function calculateSplits(
   }
   const remainder = { distanceM: splitDistanceM, movingSec: totalMovingSec - splitStartSec };
   return calculatePace(remainder) === null ? splits : [...splits, remainder];
+}
+
+/** Seconds per meter. Every result of `calculateSplits` is long enough to have a pace. */
+export function calculateSplitPace({ distanceM, movingSec }: Interval): number {
+  return movingSec / distanceM;
+}
+
+/** A partial split has an unreliable pace, so it is compared only when there is no full split. */
+export function findFastestPace(splits: readonly Interval[], splitLengthM: number): number {
+  const fullSplits = splits.filter((split) => split.distanceM === splitLengthM);
+  return Math.min(...(fullSplits.length > 0 ? fullSplits : splits).map(calculateSplitPace));
 }
 
 /** `5:07`, or `1:05:07` from one hour. */

@@ -51,7 +51,7 @@ export function ActivitySummaryScreen({ route }: ScreenProps<'ActivitySummary'>)
                 tone="warning"
                 icon="hourglass-outline"
                 title="Too short to save"
-                message={`A ${details.activity.type} needs at least ${minDistanceText} and ${MIN_SAVED_MOVING_SEC} seconds.`}
+                message={`A ${details.activity.type} needs at least ${minDistanceText} and ${MIN_SAVED_MOVING_SEC}\u00A0seconds.`}
               />
             )}
             <ActivityTotalsCard {...details} />

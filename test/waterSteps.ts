@@ -1,9 +1,8 @@
-import { act } from '@testing-library/react-native';
 import type { OnboardingAnswers } from '../src/domain/profile/onboardingAnswers';
 import type { PermissionState } from '../src/services/permission';
 import { seedProfile } from './createStorageServices';
-import { createTestServices, type TestServices } from './createTestServices';
-import { fillField, flushUpdates, pressButton, pressControl, renderApp } from './renderApp';
+import { createTestServices } from './createTestServices';
+import { fillField, pressButton, pressControl, renderApp } from './renderApp';
 
 export const NOTIFICATIONS_OFF_TEXT = 'Notifications are off — open system settings';
 
@@ -26,9 +25,4 @@ export async function addCustomAmount(amountText: string) {
 export async function enableReminders() {
   await pressButton('Reminders');
   await pressControl('switch', 'Water reminders');
-}
-
-export async function emitForeground({ operatingSystem }: TestServices) {
-  act(() => operatingSystem.emitForeground());
-  await flushUpdates();
 }
