@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { Meal } from '../domain/diary/meal';
 import type { SearchOutcome } from '../domain/search/searchOutcome';
 import type { SourceStatus } from '../usecases/search/readFoodSource';
@@ -42,4 +43,12 @@ export function useFoodSearch(text: string, meal: Meal): UseQueryResult<SearchDa
 export function useRecentFoods(): UseQueryResult<SearchData> {
   const services = useServices();
   return useStableResults(['recent'], () => listRecentFoods(services));
+}
+
+/** Preloads the search index on mount and when `addedCount` changes, ahead of the next keystroke. */
+export function useSearchIndexPreload(addedCount: number): void {
+  const { foodSource } = useServices();
+  useEffect(() => {
+    foodSource.preloadIndex().catch((error: unknown) => console.warn('preloadIndex failed', error));
+  }, [foodSource, addedCount]);
 }

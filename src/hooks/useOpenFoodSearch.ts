@@ -8,6 +8,6 @@ export function useOpenFoodSearch(): (meal?: Meal) => void {
   const navigation = useStackNavigation();
   const { clock } = useServices();
   const [date] = useSelectedDate();
-  return (meal = getMealForTime(clock.getTime())) =>
-    navigation.navigate('FoodSearch', { date, meal });
+  return (meal) =>
+    navigation.navigate('FoodSearch', { date, meal: meal ?? getMealForTime(clock.getTime()) });
 }

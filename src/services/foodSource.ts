@@ -5,6 +5,8 @@ import type { FoodMatch } from '../domain/search/foodMatch';
 export interface FoodSource {
   /** Takes a few seconds on the first launch, while the catalog is imported. */
   waitUntilReady: () => Promise<void>;
+  /** Reads the user's foods into memory, which the first search after a write does otherwise. */
+  preloadIndex: () => Promise<void>;
   /** Returns the foods that contain every word of `text`, allowing for typos, the best first. */
   searchFoods: (text: string) => Promise<FoodMatch[]>;
   /** Whether `text` is the whole name or an alias of a food. */

@@ -20,8 +20,8 @@ export function createTestFoodSource(
       catalogIds.flatMap(
         (id) => entries.find((entry) => entry.candidate.id === id)?.candidate ?? [],
       ),
-    readVocabulary: async () =>
-      entries.flatMap((entry) => [...entry.tiersByToken.keys()]).join(' '),
+    getVocabulary: () =>
+      ` ${entries.flatMap((entry) => [...entry.tiersByToken.keys()]).join(' ')} `,
   });
 }
 
@@ -29,6 +29,7 @@ export function createFailingFoodSource(): FoodSource {
   const rejectCall = () => Promise.reject(new Error('FoodSource is unavailable'));
   return {
     waitUntilReady: async () => {},
+    preloadIndex: rejectCall,
     searchFoods: rejectCall,
     hasFoodName: rejectCall,
     listCatalogFoods: rejectCall,

@@ -1,5 +1,6 @@
 import type { CatalogCandidate } from '../../domain/search/catalogEntry';
 import type { SearchTerm } from '../../domain/search/searchTerm';
+import { isKnownTerm } from '../../domain/search/spelling';
 import type { SqlConnection } from '../sqlConnection';
 import { createSqlDatabase } from '../sqlDatabase';
 import { CATALOG_MIGRATIONS } from './catalogMigrations';
@@ -12,8 +13,8 @@ export interface FoodCatalog {
   waitUntilReady: () => Promise<void>;
   findCandidates: (terms: readonly SearchTerm[]) => Promise<CatalogCandidate[]>;
   findFoodsById: (catalogIds: readonly string[]) => Promise<CatalogCandidate[]>;
-  /** Returns every token of the catalog, joined by spaces. */
-  readVocabulary: () => Promise<string>;
+  /** Returns every token of the catalog, with a space on each side. */
+  getVocabulary: () => string;
 }
 
 /** Opens the catalog database and starts to import `asset` in the background. */
@@ -22,21 +23,33 @@ export function openFoodCatalog(
   asset: CatalogAsset,
 ): FoodCatalog {
   const database = createSqlDatabase(openConnection, CATALOG_MIGRATIONS);
-  let importPromise: Promise<void> | null = null;
+  let loadPromise: Promise<void> | null = null;
+  let vocabulary = '';
+
+  async function loadCatalog(): Promise<void> {
+    await importCatalog(database, asset);
+    vocabulary = ` ${await selectVocabulary(database)} `;
+  }
+
+  /** A term that no food has, such as a typo or `137g`, needs no SQL query. */
+  async function findCandidates(terms: readonly SearchTerm[]): Promise<CatalogCandidate[]> {
+    const areTermsKnown = terms.every((term) => isKnownTerm(term, vocabulary));
+    return areTermsKnown ? selectCandidates(database, terms) : [];
+  }
 
   function waitUntilReady(): Promise<void> {
-    importPromise ??= importCatalog(database, asset).catch((error: unknown) => {
-      importPromise = null;
+    loadPromise ??= loadCatalog().catch((error: unknown) => {
+      loadPromise = null;
       throw error;
     });
-    return importPromise;
+    return loadPromise;
   }
 
   waitUntilReady().catch((error: unknown) => console.warn('The catalog import failed', error));
   return {
     waitUntilReady,
-    findCandidates: (terms) => selectCandidates(database, terms),
+    findCandidates,
     findFoodsById: (catalogIds) => selectCatalogFoodsById(database, catalogIds),
-    readVocabulary: () => selectVocabulary(database),
+    getVocabulary: () => vocabulary,
   };
 }

@@ -16,18 +16,22 @@ function createTypoPattern(word: string): string {
   return `(?:${variants.join('|')})`;
 }
 
+/** `vocabulary` holds every known token, with a space on each side. */
+export function isKnownTerm({ prefix, tokens }: SearchTerm, vocabulary: string): boolean {
+  return (
+    vocabulary.includes(` ${prefix}`) || tokens.some((token) => vocabulary.includes(` ${token} `))
+  );
+}
+
 /**
  * Replaces the tokens of `term` with their corrections, unless it matches as typed. Whole words are
- * preferred to prefixes, and an unchanged first letter to a changed one. `vocabulary` holds every
- * known token, with a space on each side.
+ * preferred to prefixes, and an unchanged first letter to a changed one.
  */
 export function correctTerm(term: SearchTerm, vocabulary: string): SearchTerm {
   const { prefix } = term;
-  const stem = stemWord(prefix);
-  const isKnown = vocabulary.includes(` ${prefix}`) || vocabulary.includes(` ${stem} `);
-  if (isKnown || !CORRECTABLE_WORD_PATTERN.test(prefix)) return term;
+  if (isKnownTerm(term, vocabulary) || !CORRECTABLE_WORD_PATTERN.test(prefix)) return term;
 
-  const typoPattern = createTypoPattern(stem);
+  const typoPattern = createTypoPattern(stemWord(prefix));
   const wholeWordPattern = new RegExp(`^${typoPattern}$`);
   const completions = (vocabulary.match(new RegExp(` ${typoPattern}\\S*`, 'g')) ?? []).map(
     (match) => match.trim(),

@@ -9,7 +9,7 @@ import { SearchResults } from '../../components/search/SearchResults';
 import { useFoodReview } from '../../components/search/useFoodReview';
 import { useSearchLog } from '../../components/search/useSearchLog';
 import { Screen } from '../../components/ui/Screen';
-import { useFoodSearch } from '../../hooks/foodSearch';
+import { useFoodSearch, useSearchIndexPreload } from '../../hooks/foodSearch';
 import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
@@ -20,6 +20,7 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
   const query = useFoodSearch(text, slot.meal);
   const isOutdated = query.isFetching && query.data !== undefined;
   const log = useSearchLog(slot, isOutdated);
+  useSearchIndexPreload(log.addedEntries.length);
   const review = useFoodReview(query.data?.reviewItems ?? [], log, setText);
 
   const footer =

@@ -1,6 +1,7 @@
 import type { FoodCatalog } from '../../database/catalog/foodCatalog';
 import type { SqlExecutor } from '../../database/sqlConnection';
 import { createCatalogFood } from '../../domain/food/catalogFood';
+import type { CatalogCandidate } from '../../domain/search/catalogEntry';
 import type { FoodMatch } from '../../domain/search/foodMatch';
 import { restoreServing } from '../../domain/search/loggedServing';
 import { prefilterFoods } from '../../domain/search/personalFoods';
@@ -15,60 +16,63 @@ const EMPTY_CATALOG: FoodCatalog = {
   waitUntilReady: async () => {},
   findCandidates: async () => [],
   findFoodsById: async () => [],
-  readVocabulary: async () => '',
+  getVocabulary: () => '',
 };
+
+function createMatches(
+  index: PersonalIndex,
+  candidates: readonly CatalogCandidate[],
+  terms: readonly SearchTerm[],
+): FoodMatch[] {
+  return rankFoods(index, candidates, terms).map(({ food, names, gramsPerMl, isPersonal }) => ({
+    food,
+    names,
+    gramsPerMl,
+    isPersonal,
+    terms,
+    isExact: hasExactName(names, terms),
+    lastServing: restoreServing(food, index.lastServings.get(food.id)),
+  }));
+}
 
 /** Searches the foods in the user's `database` and in `catalog`. Without it, only own foods. */
 export function createFoodSource(database: SqlExecutor, catalog = EMPTY_CATALOG): FoodSource {
   const readPersonalIndex = createPersonalIndexReader(database, catalog);
 
-  async function findMatches(
-    terms: readonly SearchTerm[],
-    index: PersonalIndex,
-  ): Promise<FoodMatch[]> {
-    const candidates = await catalog.findCandidates(terms);
-    return rankFoods(index, candidates, terms).map(({ food, names, gramsPerMl, isPersonal }) => ({
-      food,
-      names,
-      gramsPerMl,
-      isPersonal,
-      terms,
-      isExact: hasExactName(names, terms),
-      lastServing: restoreServing(food, index.lastServings.get(food.id)),
-    }));
-  }
-
-  async function correctTerms(
-    terms: readonly SearchTerm[],
-    { ownFoods }: PersonalIndex,
-  ): Promise<SearchTerm[]> {
-    const tokenTexts = [await catalog.readVocabulary(), ...ownFoods.map((food) => food.tokenText)];
-    const vocabulary = ` ${tokenTexts.join(' ')} `;
-    return terms.map((term) => correctTerm(term, vocabulary));
+  /** The two databases have separate connections, so their queries overlap. */
+  function readSources(terms: readonly SearchTerm[]): Promise<[PersonalIndex, CatalogCandidate[]]> {
+    return Promise.all([readPersonalIndex(), catalog.findCandidates(terms)]);
   }
 
   return {
     waitUntilReady: () => catalog.waitUntilReady(),
 
+    async preloadIndex() {
+      await catalog.waitUntilReady();
+      await readPersonalIndex();
+    },
+
     async searchFoods(text) {
       await catalog.waitUntilReady();
       const terms = createSearchTerms(text);
       if (terms.length === 0) return [];
-      const index = await readPersonalIndex();
-      const matches = await findMatches(terms, index);
+      const [index, candidates] = await readSources(terms);
+      const matches = createMatches(index, candidates, terms);
       if (matches.length > 0) return matches;
 
-      const correctedTerms = await correctTerms(terms, index);
-      const hasCorrection = correctedTerms.some((term) => !terms.includes(term));
-      return hasCorrection ? findMatches(correctedTerms, index) : [];
+      const ownTokenText = index.ownFoods.map((food) => food.tokenText).join(' ');
+      const vocabulary = `${catalog.getVocabulary()} ${ownTokenText} `;
+      const correctedTerms = terms.map((term) => correctTerm(term, vocabulary));
+      if (correctedTerms.every((term) => terms.includes(term))) return [];
+      return createMatches(index, await catalog.findCandidates(correctedTerms), correctedTerms);
     },
 
     async hasFoodName(text) {
       await catalog.waitUntilReady();
       const terms = createSearchTerms(text);
       if (terms.length === 0) return false;
-      const { ownFoods } = await readPersonalIndex();
-      const foods = [...prefilterFoods(ownFoods, terms), ...(await catalog.findCandidates(terms))];
+      const [{ ownFoods }, candidates] = await readSources(terms);
+      const foods = [...prefilterFoods(ownFoods, terms), ...candidates];
       return foods.some(({ names }) => hasExactName(names, terms));
     },
 
