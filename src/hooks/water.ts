@@ -2,8 +2,10 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { deleteWaterLog, insertWaterLogs, selectWaterLogs } from '../database/waterRepository';
 import type { LocalDate } from '../domain/dates/localDate';
 import type { WaterLog } from '../domain/water/waterLog';
+import { GLASS_ML } from '../domain/water/waterProgress';
 import { showToast } from '../stores/toastStore';
 import { logWater } from '../usecases/water/logWater';
+import { useProfile } from './profile';
 import { useServices } from './useServices';
 import { useVolumeFormatter } from './useVolumeFormatter';
 import { useWrite, type Write } from './useWrite';
@@ -47,6 +49,13 @@ export function useLogWaterWithUndo(date: LocalDate): Write<number, unknown> {
     }
     return result;
   };
+}
+
+/** The press handler returns no promise, so that a press during the previous write also counts. */
+export function useLogGlass(date: LocalDate): () => void {
+  const { unit } = useProfile();
+  const logAmount = useLogWaterWithUndo(date);
+  return () => void logAmount(GLASS_ML[unit]);
 }
 
 export function useDeleteWaterWithUndo(): Write<WaterLog> {

@@ -27,6 +27,15 @@ describe('Water tab', () => {
     expect(screen.getByLabelText('250 ml, 08:30')).toBeOnTheScreen();
   });
 
+  test('a second press during the first write adds a second glass', async () => {
+    await openWaterTab();
+
+    fireEvent.press(screen.getByRole('button', { name: '+250 ml' }));
+    await pressButton('+250 ml');
+
+    expect(screen.getByText('2 of 10 glasses · 1,950 ml to go')).toBeOnTheScreen();
+  });
+
   test('imperial amounts add up in fl oz', async () => {
     await openWaterTab('undetermined', { unit: 'imperial' });
 

@@ -23,7 +23,6 @@ function RouteLayers({
   hasStreetMap,
   ...props
 }: RouteViewProps & { hasStreetMap: boolean }): ReactNode {
-  const styles = useStyles();
   const { StreetMap } = useServices().mapProvider;
   const [isStreetMapLoaded, setIsStreetMapLoaded] = useState(false);
   return (

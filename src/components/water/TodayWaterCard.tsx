@@ -9,7 +9,7 @@ import { useDisplayUnits, useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
-import { useLogWaterWithUndo, useWaterLogs } from '../../hooks/water';
+import { useLogGlass, useWaterLogs } from '../../hooks/water';
 import { useStackNavigation } from '../../navigation/stack';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -32,7 +32,7 @@ function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number 
   const { volume } = useDisplayUnits();
   const { formatTrimmedNumber } = useFormatter();
   const formatVolume = useVolumeFormatter();
-  const logWater = useLogWaterWithUndo(date);
+  const logGlass = useLogGlass(date);
   const glassMl = GLASS_ML[profile.unit];
   const totalText = formatTrimmedNumber(convertFromMetric(totalMl, volume), volume.decimalCount);
 
@@ -62,7 +62,7 @@ function WaterSummaryCard({ date, totalMl }: { date: LocalDate; totalMl: number 
           accessibilityLabel={`+${formatVolume(glassMl)} of water`}
           size="small"
           variant="tonal"
-          onPress={() => logWater(glassMl)}
+          onPress={logGlass}
           style={styles.button}
         />
       )}

@@ -8,7 +8,7 @@ import {
 } from '../../domain/water/waterProgress';
 import { useProfile } from '../../hooks/profile';
 import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
-import { useLogWaterWithUndo } from '../../hooks/water';
+import { useLogGlass, useLogWaterWithUndo } from '../../hooks/water';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -29,6 +29,7 @@ export function WaterProgressCard({ date, totalMl }: WaterProgressCardProps): Re
   const profile = useProfile();
   const formatVolume = useVolumeFormatter();
   const logWater = useLogWaterWithUndo(date);
+  const logGlass = useLogGlass(date);
   const [openSheet, setOpenSheet] = useState<'amount' | 'goal' | null>(null);
   const glassMl = GLASS_ML[profile.unit];
   const fractions = calculateGlassFractions(totalMl, profile);
@@ -66,13 +67,9 @@ export function WaterProgressCard({ date, totalMl }: WaterProgressCardProps): Re
           </View>
         )}
       </View>
-      <GlassGrid fractions={fractions} onPress={() => logWater(glassMl)} />
+      <GlassGrid fractions={fractions} onPress={logGlass} />
       <View style={styles.buttons}>
-        <Button
-          label={`+${formatVolume(glassMl)}`}
-          onPress={() => logWater(glassMl)}
-          style={styles.glassButton}
-        />
+        <Button label={`+${formatVolume(glassMl)}`} onPress={logGlass} style={styles.glassButton} />
         <Button
           label="Custom amount"
           variant="tonal"
