@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutStore } from '../../stores/layoutStore';
 import { useOverlayStore } from '../../stores/overlayStore';
@@ -44,11 +44,7 @@ export function ToastHost(): ReactNode {
       enabled={!isOverlayOpen}
     >
       {toast && (
-        <Animated.View
-          entering={FadeInDown.duration(TRANSITION_MS)}
-          exiting={FadeOut.duration(TRANSITION_MS)}
-          style={styles.toast}
-        >
+        <Animated.View entering={FadeInDown.duration(TRANSITION_MS)} style={styles.toast}>
           <Text color="onPrimary" numberOfLines={3} style={styles.message}>
             {toast.message}
           </Text>
