@@ -29,3 +29,8 @@ test.each([
   mockDeviceSettings({}, { firstWeekday });
   expect(readDeviceLocale().firstWeekday).toBe(expectedWeekday);
 });
+
+test('settings that are null in the US default to imperial units and a Sunday week', () => {
+  mockDeviceSettings({ measurementSystem: null, regionCode: 'US' }, { firstWeekday: null });
+  expect(readDeviceLocale()).toMatchObject({ unitSystem: 'imperial', firstWeekday: 0 });
+});

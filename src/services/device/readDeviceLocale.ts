@@ -1,14 +1,20 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import type { DeviceLocale } from '../../domain/locale/deviceLocale';
 
+/** Replace a measurement system or first weekday that the system reports as null. */
+const US_DEFAULTS = { measurementSystem: 'us', firstWeekday: Weekday.SUNDAY };
+const INTERNATIONAL_DEFAULTS = { measurementSystem: 'metric', firstWeekday: Weekday.MONDAY };
+
 export function readDeviceLocale(): DeviceLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
+  const defaults = locale.regionCode === 'US' ? US_DEFAULTS : INTERNATIONAL_DEFAULTS;
+  const measurementSystem = locale.measurementSystem ?? defaults.measurementSystem;
   return {
     languageTag: locale.languageTag,
     // The `uk` system maps to metric: UK food labels use g and ml, and fl oz here is the US unit.
-    unitSystem: locale.measurementSystem === 'us' ? 'imperial' : 'metric',
-    firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+    unitSystem: measurementSystem === 'us' ? 'imperial' : 'metric',
+    firstWeekday: (calendar.firstWeekday ?? defaults.firstWeekday) - Weekday.SUNDAY,
     uses24HourClock: calendar.uses24hourClock ?? true,
     decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
     groupingSeparator: locale.digitGroupingSeparator ?? '',
