@@ -4,6 +4,13 @@ import { seedProfile } from '../createStorageServices';
 import { createTestServices, type TestServices } from '../createTestServices';
 import { listEntryNames, renderToday } from '../diarySteps';
 import {
+  fillFields,
+  openPortionPicker,
+  pressFoodRow,
+  renderWithFoods,
+  selectEntries,
+} from '../foodSteps';
+import {
   advanceTimers,
   fillField,
   flushUpdates,
@@ -12,6 +19,7 @@ import {
   renderApp,
 } from '../renderApp';
 import { createEntry } from '../sampleEntries';
+import { BOILED_EGG } from '../sampleFoods';
 import { setTimeZone } from '../setTimeZone';
 
 async function renderAppAt(timeZone: string, isoTime: string) {
@@ -93,4 +101,72 @@ test('Food Search for an earlier date keeps that date overnight', async () => {
   await submitQuickAdd();
 
   expect(await selectEntryDates(services)).toEqual(['2027-01-04']);
+});
+
+test('the Portion Picker logs its quantity to the new day when it stays open overnight', async () => {
+  const services = await renderWithFoods([BOILED_EGG]);
+  await openPortionPicker('Boiled egg');
+  await fillField('Quantity', '2');
+
+  await resumeAppAt(services, '2027-01-10T12:00');
+  await pressButton('Add to lunch');
+
+  expect(await selectEntries(services, '2027-01-10')).toMatchObject([{ kcal: 155 }]);
+});
+
+test('the Portion Picker keeps a chosen meal past midnight', async () => {
+  const services = await renderWithFoods([BOILED_EGG]);
+  await openPortionPicker('Boiled egg');
+  await pressControl('radio', 'Dinner');
+
+  await resumeAppAt(services, '2027-01-10T00:01');
+  await pressButton('Add to dinner');
+
+  expect(await selectEntries(services, '2027-01-10')).toMatchObject([{ meal: 'dinner' }]);
+});
+
+test('a plan for tomorrow stays planned in the Portion Picker past midnight', async () => {
+  const services = await renderWithFoods([BOILED_EGG]);
+  await pressControl('radio', /^Sunday/);
+  await openPortionPicker('Boiled egg');
+
+  await resumeAppAt(services, '2027-01-10T00:01');
+  await pressButton('Add to breakfast');
+
+  expect(await selectEntries(services, '2027-01-10')).toMatchObject([{ status: 'planned' }]);
+});
+
+test('Quick add logs to the new day when it stays open overnight', async () => {
+  const services = await renderToday();
+  await pressButton('Add food');
+  await pressButton('Quick add');
+  await fillField('Calories', '300');
+
+  await resumeAppAt(services, '2027-01-10T07:00');
+  await pressButton('Add to breakfast');
+
+  expect(await selectEntryDates(services)).toEqual(['2027-01-10']);
+});
+
+test('a food whose form stays open overnight is logged to the new day', async () => {
+  const services = await renderToday();
+  await pressButton('Add food');
+  await pressButton('Create food');
+  await fillFields({ Name: 'Bar', Calories: '400' });
+
+  await resumeAppAt(services, '2027-01-10T07:00');
+  await pressButton('Save food');
+  await pressButton('Add to breakfast');
+
+  expect(await selectEntryDates(services)).toEqual(['2027-01-10']);
+});
+
+test('an entry keeps its date when Entry Edit stays open overnight', async () => {
+  const services = await renderToday([createEntry()]);
+  await pressFoodRow('Boiled egg');
+
+  await resumeAppAt(services, '2027-01-10T07:00');
+  await pressButton('Save');
+
+  expect(await selectEntryDates(services)).toEqual(['2027-01-09']);
 });

@@ -48,14 +48,13 @@ export function EntryEditor<Values extends FieldValues, Output>(
   const { title, slot, entry, onSave, onSaved, form, nutrients, heading, children } = props;
   const { haptics } = useServices();
   const today = useToday();
-  const [initialSchedule] = useState<EntrySchedule>({
-    date: slot.date,
-    meal: slot.meal,
-    status: entry?.status ?? getDefaultStatus(slot.date, today),
-  });
-  const [schedule, setSchedule] = useState(initialSchedule);
+  const [initialStatus] = useState(entry?.status ?? getDefaultStatus(slot.date, today));
+  const defaultSchedule = { date: slot.date, meal: slot.meal, status: initialStatus };
+  // `slot` changes at midnight. The fields that the user has not set follow it.
+  const [overrides, setOverrides] = useState<Partial<EntrySchedule>>({});
+  const schedule = { ...defaultSchedule, ...overrides };
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const disableGuard = useDiscardGuard(isDirty || !isSameSchedule(schedule, initialSchedule));
+  const disableGuard = useDiscardGuard(isDirty || !isSameSchedule(schedule, defaultSchedule));
   const summaryQuery = useDaySummary(schedule.date);
   // A save refreshes the summary before the screen closes, which would count the entry twice.
   const summaryBeforeSave = useFrozenValue(summaryQuery.data, isSubmitting);
@@ -92,9 +91,9 @@ export function EntryEditor<Values extends FieldValues, Output>(
       <FormProvider {...form}>{children}</FormProvider>
       <ScheduleFields
         schedule={schedule}
-        initialStatus={initialSchedule.status}
-        hasDateRow={entry !== undefined || slot.date !== today}
-        onChange={setSchedule}
+        initialStatus={initialStatus}
+        hasDateRow={entry !== undefined || slot.date !== today || 'date' in overrides}
+        onChange={(changes) => setOverrides({ ...overrides, ...changes })}
       />
     </Screen>
   );

@@ -14,7 +14,7 @@ interface ScheduleFieldsProps {
   schedule: EntrySchedule;
   initialStatus: EntrySchedule['status'];
   hasDateRow: boolean;
-  onChange: (schedule: EntrySchedule) => void;
+  onChange: (changes: Partial<EntrySchedule>) => void;
 }
 
 /** The meal, the Planned switch and the date of an entry. */
@@ -31,15 +31,13 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactNode {
 
   return (
     <>
-      <MealChips value={schedule.meal} onChange={(meal) => onChange({ ...schedule, meal })} />
+      <MealChips value={schedule.meal} onChange={(meal) => onChange({ meal })} />
       <ListCard>
         <SwitchRow
           title="Planned"
           subtitle="Counts once you mark it eaten"
           value={schedule.status === 'planned'}
-          onChange={(isPlanned) =>
-            onChange({ ...schedule, status: isPlanned ? 'planned' : 'eaten' })
-          }
+          onChange={(isPlanned) => onChange({ status: isPlanned ? 'planned' : 'eaten' })}
         />
         {hasDateRow && (
           <ListRow

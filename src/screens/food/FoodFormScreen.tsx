@@ -19,10 +19,12 @@ import { useDeleteFoodWithUndo, useSaveOwnFood } from '../../hooks/foods';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
 export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): ReactNode {
   const { slot, food, initialName } = route.params;
+  useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
   const { haptics } = useServices();
   const formatter = useFormatter();
   const saveOwnFood = useSaveOwnFood();

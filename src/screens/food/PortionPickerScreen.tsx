@@ -6,11 +6,13 @@ import { mergeStoredFood } from '../../domain/food/mergeStoredFood';
 import { getDefaultServing, isUnitPortion } from '../../domain/food/serving';
 import { useLogFoods } from '../../hooks/diary';
 import { useStoredFood } from '../../hooks/foods';
+import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
 export function PortionPickerScreen(props: ScreenProps<'PortionPicker'>): ReactNode {
   const { navigation, route } = props;
   const { slot, shouldReturnOnSave } = route.params;
+  useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
   const logFoods = useLogFoods();
   const returnToDiary = useReturnToDiary();
   const storedFood = useStoredFood(route.params.food.id).data ?? null;
