@@ -46,6 +46,14 @@ test('selecting Grams keeps the weight of the serving', async () => {
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('150');
 });
 
+test('in imperial, the weight of a named portion is in ounces', async () => {
+  await renderEggPicker('imperial');
+
+  await pressControl('radio', '2');
+
+  expect(screen.getByText('3.5 oz · 155 kcal')).toBeOnTheScreen();
+});
+
 test('an amount in ounces is stored with its nutrients', async () => {
   const services = await renderEggPicker('imperial');
 

@@ -5,6 +5,7 @@ import type { NutrientDensity } from '../../domain/food/food';
 import { formatServingDetail } from '../../domain/food/foodText';
 import { getQuantityScale, stepQuantity } from '../../domain/food/quantityScale';
 import { formatQuantity, formatServing } from '../../domain/food/servingText';
+import { useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MAX_FONT_SCALES } from '../../theme/typography';
 import { Card } from '../ui/Card';
@@ -26,6 +27,7 @@ interface QuantityCardProps {
 export function QuantityCard({ servingForm, density }: QuantityCardProps): ReactNode {
   const { form, portion, typedQuantity, serving, setQuantity } = servingForm;
   const formatter = useFormatter();
+  const { unit } = useProfile();
   const minWidth =
     MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.heading);
   const { range, presets } = getQuantityScale(portion);
@@ -42,7 +44,9 @@ export function QuantityCard({ servingForm, density }: QuantityCardProps): React
               </Text>
               {/* Repeats the kcal, because the keyboard scrolls the nutrient card out of view. */}
               <Text variant="caption" color="onSurfaceVariant">
-                {serving ? formatServingDetail(density, serving, formatter) : 'Type an amount'}
+                {serving
+                  ? formatServingDetail(density, serving, unit, formatter)
+                  : 'Type an amount'}
               </Text>
             </View>
             <QuantityStepper

@@ -42,6 +42,7 @@ test('stepQuantity always returns a quantity that is logged unchanged', () => {
 test.each([
   [2, 'egg', 2, 'bowl'],
   [1.5, 'bowl', 300, 'g'],
+  [1.25, 'egg', 63, 'g'],
   [100, 'g', 3.5, 'oz'],
   [137, 'g', 1, 'egg'],
   [20, 'bowl', 2000, 'g'],

@@ -1,8 +1,8 @@
-import { clampToRange, roundToDecimals, type NumberRange } from '../numbers/arithmetic';
+import { clampToRange, type NumberRange } from '../numbers/arithmetic';
 import { convertRangeFromMetric } from '../units/units';
 import type { Portion } from './food';
 import {
-  calculateServingAmount,
+  calculateDisplayAmount,
   EXACT_AMOUNT_RANGE,
   isBaseUnitPortion,
   isUnitPortion,
@@ -43,6 +43,6 @@ export function stepQuantity({ portion, quantity }: Serving, direction: 1 | -1):
  */
 export function convertQuantity(serving: Serving, nextPortion: Portion): number {
   if (!isUnitPortion(nextPortion)) return isUnitPortion(serving.portion) ? 1 : serving.quantity;
-  const quantity = roundToDecimals(calculateServingAmount(serving) / nextPortion.amount, 1);
+  const quantity = calculateDisplayAmount(serving, nextPortion);
   return clampToRange(quantity, getQuantityScale(nextPortion).range);
 }

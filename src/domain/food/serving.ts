@@ -1,4 +1,4 @@
-import { isInRange } from '../numbers/arithmetic';
+import { isInRange, roundToDecimals } from '../numbers/arithmetic';
 import type { Nutrients } from '../nutrition/nutrients';
 import { GRAMS_PER_OUNCE, ML_PER_FLUID_OUNCE, type UnitSystem } from '../units/units';
 import type { BaseUnit, Food, NutrientDensity, Portion } from './food';
@@ -10,6 +10,7 @@ export const QUANTITY_STEP = 0.25;
 export const EXACT_AMOUNT_RANGE = { min: 1, max: 2000 } as const;
 
 const DEFAULT_EXACT_AMOUNT = 100;
+const MIN_INTEGER_AMOUNT = 10;
 
 /** An amount of a food: `quantity` times `portion`. */
 export interface Serving {
@@ -41,6 +42,16 @@ export function isBaseUnitPortion(portion: Portion): boolean {
 /** Returns the size of `serving` in the food's base unit. */
 export function calculateServingAmount(serving: Serving): number {
   return serving.quantity * serving.portion.amount;
+}
+
+/**
+ * Returns the size of `serving` in `unitPortion`, rounded for display. Amounts in g or ml from
+ * `MIN_INTEGER_AMOUNT` are integers. Others have one decimal, or two below 0.1.
+ */
+export function calculateDisplayAmount(serving: Serving, unitPortion: Portion): number {
+  const amount = calculateServingAmount(serving) / unitPortion.amount;
+  if (isBaseUnitPortion(unitPortion) && amount >= MIN_INTEGER_AMOUNT) return Math.round(amount);
+  return roundToDecimals(amount, amount < 0.1 ? 2 : 1);
 }
 
 export function calculateNutrients(density: NutrientDensity, serving: Serving): Nutrients {

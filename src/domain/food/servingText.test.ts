@@ -81,6 +81,9 @@ test.each([
 
 test.each([
   [300, 'g', 'metric', '300 g'],
+  [466.5, 'g', 'metric', '467 g'],
+  [4.2, 'g', 'metric', '4.2 g'],
+  [500, 'ml', 'imperial', '16.9 fl oz'],
   [250, 'ml', 'imperial', '8.5 fl oz'],
   [1.2, 'g', 'imperial', '0.04 oz'],
 ] as const)('formatServingAmount writes %d %s in %s as %j', (amount, baseUnit, unit, expected) => {

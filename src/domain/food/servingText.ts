@@ -8,7 +8,7 @@ import {
   singularizeLabel,
 } from './portionLabel';
 import {
-  calculateServingAmount,
+  calculateDisplayAmount,
   isBaseUnitPortion,
   isUnitPortion,
   UNIT_PORTIONS,
@@ -63,6 +63,5 @@ export function formatServingAmount(
   formatter: NumberFormatter,
 ): string {
   const portion = UNIT_PORTIONS[unitSystem][baseUnit];
-  const quantity = calculateServingAmount(serving) / portion.amount;
-  return `${formatter.formatTrimmedNumber(quantity, quantity < 0.1 ? 2 : 1)} ${portion.label}`;
+  return formatServing({ portion, quantity: calculateDisplayAmount(serving, portion) }, formatter);
 }
