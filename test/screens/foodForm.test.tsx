@@ -67,6 +67,12 @@ test('a drink typed per serving opens in the picker as one serving', async () =>
   expect(screen.getByText('330 ml · 139 kcal')).toBeOnTheScreen();
 });
 
+test('the form states that a food without a portion is logged by weight', async () => {
+  await renderNewFoodForm();
+
+  expect(screen.getByText('Without a portion, you’ll log this by weight.')).toBeOnTheScreen();
+});
+
 test('added portion rows are stored and removed rows are not', async () => {
   const services = await renderCatalogFoodForm();
   await pressButton('Add a portion');
