@@ -22,23 +22,22 @@ import { useWrite, type Write } from './useWrite';
 /** Includes `foods`, because search ranking and suggestions depend on the diary. */
 const DIARY_RESOURCES: readonly Resource[] = ['diary', 'daySummaries', 'foods'];
 
-export function useDiaryEntries(date: LocalDate): UseQueryResult<DiaryEntry[]> {
+export function useDiaryDay<Data = DiaryDay>(
+  date: LocalDate,
+  select?: (day: DiaryDay) => Data,
+): UseQueryResult<Data> {
   const { database } = useServices();
   return useQuery({
     queryKey: ['diary', 'day', date],
-    queryFn: () => selectDiaryEntries(database, date),
-    placeholderData: keepPreviousData,
-  });
-}
-
-export function useDiaryDay(date: LocalDate): UseQueryResult<DiaryDay> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: ['diary', 'dayWithPrevious', date],
     queryFn: async () =>
       createDiaryDay(date, await selectDiaryEntries(database, addDays(date, -1), date)),
     placeholderData: keepPreviousData,
+    select,
   });
+}
+
+export function useDiaryEntries(date: LocalDate): UseQueryResult<DiaryEntry[]> {
+  return useDiaryDay(date, (day) => day.entries);
 }
 
 export function useLogFoods(): Write<LogFoodsInput, DiaryEntry[]> {

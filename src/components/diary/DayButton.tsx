@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import type { AccessibilityActionEvent } from 'react-native';
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '../../domain/dates/localDate';
+import { calculateDayProgress, type DaySummary } from '../../domain/nutrition/daySummary';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { RADII, SHADOWS } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
+import { PressableScale } from '../ui/PressableScale';
+import { ProgressRing } from '../ui/ProgressRing';
+import { Text } from '../ui/Text';
+
+/** Seven columns leave no room for larger text. */
+const MAX_FONT_SCALE = 1.2;
+const EMPTY_PROGRESS = { fraction: 0, projectedFraction: 0 };
+const WEEK_ACTIONS = [
+  { name: 'previousWeek', label: 'Previous week' },
+  { name: 'nextWeek', label: 'Next week' },
+];
+
+interface DayButtonProps {
+  date: LocalDate;
+  /** Undefined while the week loads. */
+  summary?: DaySummary;
+}
+
+/** One day of `WeekStrip`. It is memoized, because a diary write changes one `summary` of seven. */
+export const DayButton = memo(function DayButton({ date, summary }: DayButtonProps) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const { formatDate } = useFormatter();
+  const [selectedDate, selectDate] = useSelectedDate();
+  const isSelected = date === selectedDate;
+  const isToday = date === useToday();
+  const progress = summary ? calculateDayProgress(summary, 'kcal') : EMPTY_PROGRESS;
+
+  function handleWeekAction({ nativeEvent }: AccessibilityActionEvent): void {
+    selectDate(
+      addDays(date, nativeEvent.actionName === 'nextWeek' ? DAYS_PER_WEEK : -DAYS_PER_WEEK),
+    );
+  }
+
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={formatDate(date, 'full')}
+      accessibilityHint={`${Math.round(progress.fraction * 100)}% of calories eaten`}
+      accessibilityActions={WEEK_ACTIONS}
+      onAccessibilityAction={handleWeekAction}
+      onPress={() => {
+        haptics.playEffect('selection');
+        selectDate(date);
+      }}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
+    >
+      <Text
+        variant="footnote"
+        color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatDate(date, 'weekday')}
+      </Text>
+      <ProgressRing {...progress} size={36} strokeWidth={3} hasDottedTrack>
+        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {Number(date.slice(8))}
+        </Text>
+      </ProgressRing>
+    </PressableScale>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 6,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    borderColor: colors.background,
+  },
+  today: { borderColor: colors.border },
+  selected: {
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.card,
+  },
+}));
