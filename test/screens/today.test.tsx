@@ -36,6 +36,17 @@ test('the newest entry is listed first', async () => {
   expect(listEntryNames()).toEqual(['Soup', 'Boiled egg']);
 });
 
+test('planned entries are grouped under their meals, in meal order', async () => {
+  await renderToday([
+    createEntry({ ...SOUP, meal: 'dinner', status: 'planned' }),
+    createEntry({ meal: 'lunch', status: 'planned' }),
+  ]);
+
+  const headings = screen.getAllByRole('heading', { name: /^Planned/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Planned lunch', 'Planned dinner']);
+  expect(listEntryNames()).toEqual(['Boiled egg', 'Soup']);
+});
+
 test('selecting another day shows its name and its calories', async () => {
   await renderToday([createEntry({ date: '2027-01-08' })]);
 

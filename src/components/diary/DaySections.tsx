@@ -13,10 +13,8 @@ export function DaySections({
   children: ReactNode;
 }): ReactNode {
   return (
-    <LayoutAnimationConfig key={date} skipEntering skipExiting>
-      <View collapsable={false} style={styles.sections}>
-        {children}
-      </View>
+    <LayoutAnimationConfig key={date} skipEntering>
+      <View style={styles.sections}>{children}</View>
     </LayoutAnimationConfig>
   );
 }

@@ -5,8 +5,9 @@ import {
   type DaySummary,
 } from '../../domain/nutrition/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
-import { Card } from '../ui/Card';
+import { SPACING } from '../../theme/metrics';
 import { Stat, StatRow } from '../ui/Stat';
+import { AnimatedHeightCard } from './AnimatedHeightCard';
 import { DayProjection } from './DayProjection';
 
 export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactNode {
@@ -17,7 +18,7 @@ export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactNode 
   const isOverBudget = remainingKcal < 0;
   const balanceLabel = isOverBudget ? 'Over' : 'Left';
   return (
-    <Card style={styles.card}>
+    <AnimatedHeightCard contentStyle={styles.content}>
       <StatRow>
         <Stat label="Eaten" value={formatNumber(eaten.kcal)} unit="kcal" />
         {hasPlan ? (
@@ -37,10 +38,10 @@ export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactNode 
         />
       </StatRow>
       {hasPlan && <DayProjection summary={summary} />}
-    </Card>
+    </AnimatedHeightCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
+  content: { gap: 12, padding: SPACING.card },
 });

@@ -16,7 +16,7 @@ const MIN_PLANNED_FOOD_WIDTH = 190;
 
 interface EntryRowProps {
   entry: DiaryEntry;
-  /** The subtitle of an eaten entry. A planned entry shows its portion and kcal. */
+  /** The subtitle of an eaten entry. A planned entry shows its kcal and portion. */
   subtitle: string;
 }
 
@@ -42,7 +42,8 @@ function EatenRow({ entry, subtitle, ...rowProps }: RowContentProps & EntryRowPr
 
 function PlannedRow({ entry, ...rowProps }: RowContentProps): ReactNode {
   const formatter = useFormatter();
-  const subtitle = `${formatPortion(entry, formatter)} · ${formatter.formatNumber(entry.kcal)} kcal`;
+  // The short part is first, so that a long portion wraps between words, not at the separator.
+  const subtitle = `${formatter.formatNumber(entry.kcal)} kcal · ${formatPortion(entry, formatter)}`;
   return (
     <View testID="diary-entry" style={styles.plannedRow}>
       <View style={styles.plannedFood}>

@@ -14,11 +14,12 @@ import { SPACING } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { AnimatedHeightCard } from './AnimatedHeightCard';
 import { EntryList } from './EntryList';
 import { MealCardHeader } from './MealCardHeader';
 import { MealMenu } from './MealMenu';
 import { RepeatMealButton } from './RepeatMealButton';
-import { AnimatedCard, LAYOUT_TRANSITION, ROW_TRANSITIONS } from './transitions';
+import { ROW_TRANSITIONS } from './rowTransitions';
 
 const EMPTY_MEAL_ICONS: Record<Meal, IconName> = {
   breakfast: 'cafe-outline',
@@ -38,12 +39,7 @@ export function MealSection({ day, meal }: { day: DiaryDay; meal: Meal }): React
   const repeatableEntries = filterByMeal(listRepeatableEntries(day, today), meal);
 
   return (
-    <AnimatedCard
-      variant="list"
-      testID={`meal-section-${meal}`}
-      layout={LAYOUT_TRANSITION}
-      style={styles.card}
-    >
+    <AnimatedHeightCard testID={`meal-section-${meal}`} contentStyle={styles.content}>
       <MealCardHeader
         title={name}
         subtitle={formatMealTotals(entries, formatter)}
@@ -77,11 +73,11 @@ export function MealSection({ day, meal }: { day: DiaryDay; meal: Meal }): React
           />
         </Animated.View>
       )}
-    </AnimatedCard>
+    </AnimatedHeightCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 6 },
+  content: { paddingBottom: 6 },
   footer: { paddingHorizontal: SPACING.card, paddingTop: 4, paddingBottom: 8 },
 });

@@ -1,47 +1,45 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 import type { DiaryDay } from '../../domain/diary/diaryDay';
-import { filterByStatus, type DiaryEntry } from '../../domain/diary/diaryEntry';
+import { filterByMeal, filterByStatus, type DiaryEntry } from '../../domain/diary/diaryEntry';
 import {
   formatInlineDate,
   formatNutrientTotals,
   formatPortion,
 } from '../../domain/diary/diaryText';
-import { MEAL_LABELS } from '../../domain/diary/meal';
+import { MEAL_LABELS, MEALS } from '../../domain/diary/meal';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { useStackNavigation } from '../../navigation/stack';
+import { AnimatedHeightCard } from '../diary/AnimatedHeightCard';
 import { DaySections } from '../diary/DaySections';
 import { EntryList } from '../diary/EntryList';
-import { AnimatedCard, LAYOUT_TRANSITION, ROW_TRANSITIONS } from '../diary/transitions';
 import { SectionHeader } from '../ui/SectionHeader';
 
-function EntrySection({
-  header,
-  entries,
-}: {
+interface EntrySectionProps {
   header: ReactNode;
   entries: DiaryEntry[];
-}): ReactNode {
+}
+
+function EntrySection({ header, entries }: EntrySectionProps): ReactNode {
   const formatter = useFormatter();
   if (entries.length === 0) return null;
   return (
     <>
-      <Animated.View {...ROW_TRANSITIONS}>{header}</Animated.View>
-      <AnimatedCard variant="list" layout={LAYOUT_TRANSITION} style={styles.card}>
+      {header}
+      <AnimatedHeightCard contentStyle={styles.content}>
         <EntryList
           entries={entries}
           formatSubtitle={(entry) =>
             `${formatPortion(entry, formatter)} · ${MEAL_LABELS[entry.meal]}`
           }
         />
-      </AnimatedCard>
+      </AnimatedHeightCard>
     </>
   );
 }
 
-/** The eaten entries of `day`, newest first, then its planned entries. */
+/** The eaten entries of `day`, newest first, then the planned entries of each meal. */
 export function DayEntries(props: { day: DiaryDay }): ReactNode {
   // Most rows are off screen, so they render after the cards above them.
   const day = useDeferredValue(props.day);
@@ -61,16 +59,21 @@ export function DayEntries(props: { day: DiaryDay }): ReactNode {
           />
         }
       />
-      <EntrySection
-        entries={plannedEntries}
-        header={
-          <SectionHeader title="Planned" detail={formatNutrientTotals(plannedEntries, formatter)} />
-        }
-      />
+      {MEALS.map((meal) => {
+        const entries = filterByMeal(plannedEntries, meal);
+        const totalsText = formatNutrientTotals(entries, formatter);
+        return (
+          <EntrySection
+            key={meal}
+            entries={entries}
+            header={<SectionHeader title={`Planned ${meal}`} detail={totalsText} />}
+          />
+        );
+      })}
     </DaySections>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 4 },
+  content: { paddingVertical: 4 },
 });
