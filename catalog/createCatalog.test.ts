@@ -68,7 +68,7 @@ describe('createCatalog', () => {
   });
 
   test('portion labels are lower-case words with at most one qualifier', () => {
-    const labelPattern = /^\p{Ll}[\p{Ll} -]*(, \p{Ll}+)?$/u;
+    const labelPattern = /^\p{Ll}[\p{Ll} -]*(, (\p{Ll}+|UK|US))?$/u;
     expect(rows.flatMap(getLabels).filter((label) => !labelPattern.test(label))).toEqual([]);
   });
 

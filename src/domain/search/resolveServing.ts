@@ -1,3 +1,4 @@
+import type { BaseUnit } from '../food/food';
 import { normalizeServing, UNIT_PORTIONS, type Serving } from '../food/serving';
 import type { Amount, PortionAmount, UnitAmount } from './amount';
 import { findCountedOption } from './countedPortion';
@@ -37,25 +38,29 @@ function findNamedOption(
   );
 }
 
+/** A converted amount is an estimate, so it has no decimals. */
+function createConvertedServing(amount: number, baseUnit: BaseUnit): Serving {
+  return { portion: UNIT_PORTIONS.metric[baseUnit], quantity: Math.round(amount) };
+}
+
 /** A food in grams needs a cup or spoon portion, which gives its density. */
 function convertVolume(
   options: readonly PortionOption[],
   { food }: FoodMatch,
   volumeMl: number,
 ): Serving | null {
-  if (food.baseUnit === 'ml') return { portion: UNIT_PORTIONS.metric.ml, quantity: volumeMl };
+  if (food.baseUnit === 'ml') return createConvertedServing(volumeMl, 'ml');
   for (const option of options) {
     const optionMl = ML_BY_KITCHEN_MEASURE.get(option.words.join(' '));
     if (optionMl === undefined) continue;
     const gramsPerMl = option.portion.amount / option.itemsPerPortion / optionMl;
-    return { portion: UNIT_PORTIONS.metric.g, quantity: volumeMl * gramsPerMl };
+    return createConvertedServing(volumeMl * gramsPerMl, 'g');
   }
   return null;
 }
 
 function convertWeight({ gramsPerMl }: FoodMatch, grams: number): Serving | null {
-  if (gramsPerMl === null) return null;
-  return { portion: UNIT_PORTIONS.metric.ml, quantity: Math.round(grams / gramsPerMl) };
+  return gramsPerMl === null ? null : createConvertedServing(grams / gramsPerMl, 'ml');
 }
 
 function resolvePortionAmount(
