@@ -20,8 +20,8 @@ test('each row shows the typed amount with its kcal and protein', async () => {
   await typeQuery('2 eggs');
 
   expect(listResultLabels()).toEqual([
-    'Egg, 2 large eggs · 100 kcal · 10 g protein',
-    'Fried egg, 2 large eggs · 200 kcal · 10 g protein',
+    'Egg, 2 large · 100 kcal · 10 g protein',
+    'Fried egg, 2 large · 200 kcal · 10 g protein',
     'Omelette, Typical recipe, 2 servings · 200 kcal · 20 g protein',
   ]);
 });

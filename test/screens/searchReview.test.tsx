@@ -16,6 +16,18 @@ test('Add all logs every food of the query', async () => {
   ]);
 });
 
+test('foods without an amount are logged at their default portions', async () => {
+  const services = await renderFoodSearch();
+  await typeQuery('toast and banana');
+
+  await pressButton('Add all · 150 kcal');
+
+  expect(await listLoggedFoods(services)).toEqual([
+    'breakfast: Toast, 30 kcal',
+    'breakfast: Banana, 120 kcal',
+  ]);
+});
+
 test('one Undo removes everything that Add all logged', async () => {
   const services = await renderFoodSearch();
   await typeQuery('2 eggs and a banana');

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Meal } from '../../domain/diary/meal';
 import type { FoodResult, FoodSection } from '../../domain/search/foodResult';
+import { needsDescription } from '../../domain/search/resultText';
 import { SPACING } from '../../theme/metrics';
 import { ListCardItem } from '../ui/ListCardItem';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -12,7 +13,13 @@ import type { SearchLog } from './useSearchLog';
 
 type ListItem =
   | { type: 'title'; title: string }
-  | { type: 'food'; result: FoodResult; isFirst: boolean; isLast: boolean };
+  | {
+      type: 'food';
+      result: FoodResult;
+      hasDescription: boolean;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
 function getSectionTitle(kind: FoodSection['kind'], meal: Meal): string {
   const titles: Record<FoodSection['kind'], string> = {
@@ -26,10 +33,12 @@ function getSectionTitle(kind: FoodSection['kind'], meal: Meal): string {
   return titles[kind];
 }
 
-function createListItems({ kind, results }: FoodSection, meal: Meal): ListItem[] {
+function createListItems(section: FoodSection, meal: Meal): ListItem[] {
+  const { kind, results } = section;
   const foodItems = results.map((result, index): ListItem => ({
     type: 'food',
     result,
+    hasDescription: needsDescription(result, section),
     isFirst: index === 0,
     isLast: index === results.length - 1,
   }));
@@ -74,6 +83,7 @@ export function FoodResultList(props: FoodResultListProps): ReactNode {
           <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
             <LoggableFoodRow
               result={item.result}
+              hasDescription={item.hasDescription}
               isTopMatch={item.result.food.id === topFoodId}
               log={log}
             />

@@ -9,15 +9,17 @@ interface FoodResultRowProps extends Pick<
   'addedCount' | 'onPress' | 'accessory' | 'testID'
 > {
   result: FoodResult;
+  hasDescription?: boolean;
 }
 
-export function FoodResultRow({ result, ...rowProps }: FoodResultRowProps): ReactNode {
+export function FoodResultRow(props: FoodResultRowProps): ReactNode {
+  const { result, hasDescription = true, ...rowProps } = props;
   const formatter = useFormatter();
   return (
     <ResultRow
       emoji={result.food.emoji}
       name={result.food.name}
-      description={formatShortDescription(result.food)}
+      description={hasDescription ? formatShortDescription(result.food) : undefined}
       detail={formatResultAmount(result, formatter)}
       isIncomplete={result.serving === null}
       {...rowProps}

@@ -7,18 +7,21 @@ import type { SearchLog } from './useSearchLog';
 
 interface LoggableFoodRowProps {
   result: FoodResult;
+  hasDescription: boolean;
   isTopMatch: boolean;
   log: SearchLog;
 }
 
 /** The plus logs the amount shown. The row, and a food without an amount, open Portion Picker. */
-export function LoggableFoodRow({ result, isTopMatch, log }: LoggableFoodRowProps): ReactNode {
+export function LoggableFoodRow(props: LoggableFoodRowProps): ReactNode {
+  const { result, hasDescription, isTopMatch } = props;
+  const { slot, addedEntries, addFoods } = props.log;
   const navigation = useStackNavigation();
   const { food, serving } = result;
   const variant = isTopMatch ? 'primary' : 'tonal';
 
   function openPicker(): void {
-    navigation.navigate('PortionPicker', { slot: log.slot, food, serving: serving ?? undefined });
+    navigation.navigate('PortionPicker', { slot, food, serving: serving ?? undefined });
   }
 
   const button =
@@ -34,14 +37,15 @@ export function LoggableFoodRow({ result, isTopMatch, log }: LoggableFoodRowProp
         icon="add"
         variant={variant}
         accessibilityLabel={`Add ${food.name}`}
-        onPress={() => log.addFoods([{ food, serving }])}
+        onPress={() => addFoods([{ food, serving }])}
       />
     );
   return (
     <FoodResultRow
       testID="food-result"
       result={result}
-      addedCount={log.addedEntries.filter((entry) => entry.serving?.foodId === food.id).length}
+      hasDescription={hasDescription}
+      addedCount={addedEntries.filter((entry) => entry.serving?.foodId === food.id).length}
       onPress={openPicker}
       accessory={button}
     />

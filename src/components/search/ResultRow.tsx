@@ -64,7 +64,7 @@ export function ResultRow(props: ResultRowProps): ReactNode {
               </Text>
             ) : null}
           </View>
-          <Text variant="footnote" color={isIncomplete ? 'warning' : 'onSurface'}>
+          <Text variant="caption" color={isIncomplete ? 'warning' : 'onSurfaceVariant'}>
             {detail.replace(FIGURE_UNIT_PATTERN, (unit) => unit.replaceAll(' ', '\u00a0'))}
           </Text>
         </View>
@@ -77,7 +77,7 @@ export function ResultRow(props: ResultRowProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 12, paddingRight: 10 },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: 1 },
   titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   title: { flexShrink: 1 },
   badge: {

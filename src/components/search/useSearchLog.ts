@@ -55,6 +55,14 @@ export function useSearchLog(slot: MealSlot, isOutdated: boolean): SearchLog {
     return true;
   }
 
+  async function addFoods(items: LogFoodsInput['items']): Promise<boolean> {
+    return !isOutdated && recordAddition(await logFoods({ ...slot, items }));
+  }
+
+  async function addSnapshot(snapshot: FoodSnapshot): Promise<boolean> {
+    return !isOutdated && recordAddition(await logSnapshots({ ...slot, snapshots: [snapshot] }));
+  }
+
   async function undoLastAddition(): Promise<void> {
     const lastEntry = addedEntries.at(-1);
     if (lastEntry === undefined) return;
@@ -65,12 +73,5 @@ export function useSearchLog(slot: MealSlot, isOutdated: boolean): SearchLog {
     if (result.isSuccess) showToast({ message: `${formatFoodNames(entries)} removed` });
   }
 
-  return {
-    slot,
-    addedEntries,
-    addFoods: async (items) => !isOutdated && recordAddition(await logFoods({ ...slot, items })),
-    addSnapshot: async (snapshot) =>
-      !isOutdated && recordAddition(await logSnapshots({ ...slot, snapshots: [snapshot] })),
-    undoLastAddition,
-  };
+  return { slot, addedEntries, addFoods, addSnapshot, undoLastAddition };
 }

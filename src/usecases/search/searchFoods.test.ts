@@ -96,6 +96,16 @@ describe('ranking', () => {
   });
 });
 
+test('a search after preloadIndex only checks the database for changes', async () => {
+  await logTopResult('egg');
+  await services.foodSource.preloadIndex();
+  const selectRows = jest.spyOn(services.database, 'selectRows');
+
+  await searchFoods(services, 'banana');
+
+  expect(selectRows).toHaveBeenCalledTimes(1);
+});
+
 describe('amounts', () => {
   test.each([
     ['egg', 'Egg: 3 small eggs'],
