@@ -6,12 +6,36 @@ const { t, lat, lon, accuracyM, segment, movingMs } = trackPointSchema.shape;
 const trackTupleSchema = z.tuple([t, lat, lon, accuracyM, segment, movingMs]);
 type TrackTuple = z.infer<typeof trackTupleSchema>;
 
+/** Compiled, because ten years hold about a million tuples. */
+const trackTuplesSchema = z.compile(
+  z
+    .array(trackTupleSchema)
+    .refine(
+      (tuples) => new Set(tuples.map((tuple) => tuple[0])).size === tuples.length,
+      't must be unique within a track',
+    ),
+);
+
+/**
+ * A file holds each track as a string of JSON. The streaming parser reads that as one token, which
+ * is several times faster than 14 tokens a point, and the native `JSON.parse` reads the numbers.
+ */
+export function serializeTrack(tuples: readonly TrackTuple[]): string {
+  return JSON.stringify(tuples);
+}
+
+/** Parses the output of `serializeTrack`. */
 export const trackSchema = z
-  .array(trackTupleSchema)
-  .refine(
-    (tuples) => new Set(tuples.map((tuple) => tuple[0])).size === tuples.length,
-    't must be unique within a track',
-  );
+  .string()
+  .transform((text, context): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch (error) {
+      context.addIssue(`track must contain JSON: ${String(error)}`);
+      return z.NEVER;
+    }
+  })
+  .pipe(trackTuplesSchema);
 
 export function encodeTrackPoint(point: TrackPoint): TrackTuple {
   return [point.t, point.lat, point.lon, point.accuracyM, point.segment, point.movingMs];

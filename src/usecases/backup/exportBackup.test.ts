@@ -19,7 +19,7 @@ test('a track point is a tuple', async () => {
 
   const [, point] = await selectTrackPoints(services.database, activity.id);
   const { t, lat, lon, accuracyM, segment, movingMs } = point!;
-  expect(activity.track[1]).toEqual([t, lat, lon, accuracyM, segment, movingMs]);
+  expect(JSON.parse(activity.track)[1]).toEqual([t, lat, lon, accuracyM, segment, movingMs]);
 });
 
 test('an unsaved activity is left out', async () => {

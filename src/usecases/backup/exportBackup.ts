@@ -9,8 +9,11 @@ import {
   BACKUP_VERSION,
   COLLECTION_NAMES,
   type BackupHeader,
+  type BackupRecords,
+  type CollectionName,
 } from '../../domain/backup/backupFormat';
 import { assertBackupSize } from '../../domain/backup/fileSize';
+import { serializeTrack } from '../../domain/backup/trackTuple';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { getToday } from '../../services/clock';
 import type { CachedFile } from '../../services/fileTransfer';
@@ -29,6 +32,11 @@ async function readHeader(executor: SqlExecutor, exportDate: LocalDate): Promise
     // Notification identifiers are valid only on this phone.
     reminderSettings: reminderSettings && { ...reminderSettings, scheduledIds: [] },
   };
+}
+
+function serializeRecord(record: BackupRecords[CollectionName]): string {
+  if (!('track' in record)) return JSON.stringify(record);
+  return JSON.stringify({ ...record, track: serializeTrack(record.track) });
 }
 
 /** Yields the JSON text one page of records at a time, with each record on its own line. */
@@ -52,7 +60,7 @@ async function* generateChunks(
     for await (const records of COLLECTION_STORES[name].readPages(executor)) {
       let chunk = '';
       for (const record of records) {
-        chunk += separator + JSON.stringify(record);
+        chunk += separator + serializeRecord(record);
         separator = ',\n';
         writtenRowCount += 'track' in record ? 1 + record.track.length : 1;
       }

@@ -97,7 +97,7 @@ test.each<[string, unknown]>([
   ['waterLogs[0].timestamp', 9e15],
   ['dailySteps[0]', null],
   ['activities[0].state', 'recording'],
-  ['activities[0].track[3][1]', 91],
+  ['activities[0].track', '[[1,51.5,'],
 ])('%s set to %j is refused with its path', async (path, value) => {
   const text = replaceValue(path, value);
 
@@ -118,10 +118,19 @@ test('two weights on one date are refused', async () => {
   await expect(readText(text)).rejects.toMatchObject({ path: 'weightEntries[1].date' });
 });
 
-test('two track points with one time are refused', async () => {
-  const text = replaceValue('activities[0].track', Array(2).fill([1, 51.5, 0, 5, 0, 0]));
+test('a latitude out of range is refused with its path', async () => {
+  const text = replaceValue('activities[0].track', '[[1,51.5,0,5,0,0],[2,91,0,5,0,1]]');
 
-  await expect(readText(text)).rejects.toMatchObject({ path: 'activities[0].track' });
+  await expect(readText(text)).rejects.toMatchObject({
+    reason: 'invalid',
+    path: 'activities[0].track[1][1]',
+  });
+});
+
+test('two track points with one time are refused', async () => {
+  const text = replaceValue('activities[0].track', '[[1,51.5,0,5,0,0],[1,51.6,0,5,0,0]]');
+
+  await expect(readText(text)).rejects.toThrow('activities[0].track: t must be unique');
 });
 
 test('a file over the size limit is refused without being read', async () => {
