@@ -9,7 +9,12 @@ export type DatesByOrder = Record<DateOrder, LocalDate | null>;
 
 /** Exporters write a missing date as a day of 1899, 1900 or 1970. */
 const MIN_YEAR = 1971;
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+/** Needs 3 characters, which excludes ordinal suffixes and `of`. */
+const WORD_PATTERN = /[^\d\s.,/'-]{3,}/g;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 
 function createUnambiguousDates(date: LocalDate | null): DatesByOrder {
@@ -31,10 +36,16 @@ function createDate(yearText: string, monthText: string, dayText: string): Local
   return isValid ? date : null;
 }
 
+/** Returns the month, from 1, that the last word before the last number names. Otherwise 0. */
+function findNamedMonth(text: string): number {
+  // An earlier word is a weekday, and the French and Spanish for Tuesday both start with `mar`.
+  const word = text.toLowerCase().replace(/\D+$/, '').match(WORD_PATTERN)?.at(-1);
+  return word === undefined ? 0 : MONTH_NAMES.findIndex((name) => name.startsWith(word)) + 1;
+}
+
 /** Parses a date with an English month name, given the two numbers in `text`. */
 function parseNamedMonthDate(text: string, first: string, second: string): LocalDate | null {
-  const lowerCaseText = text.toLowerCase();
-  const month = String(MONTH_PREFIXES.findIndex((prefix) => lowerCaseText.includes(prefix)) + 1);
+  const month = String(findNamedMonth(text));
   return first.length === 4 ? createDate(first, month, second) : createDate(second, month, first);
 }
 

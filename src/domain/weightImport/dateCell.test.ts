@@ -12,6 +12,8 @@ test.each([
   '5.1.2027',
   '05/01/27 7:30 PM',
   '05-Jan-27',
+  '5th of January 2027',
+  'Tue Jan 05 2027 07:00:00 GMT+0100 (Central European Standard Time)',
   'Tuesday, January 5th, 2027',
   '2027-01-05 00:30:00 +1300',
   '2027-01-05T00:00:00.000Z',
@@ -26,6 +28,13 @@ test.each([
 
 test.each(['', 'Total', '2027-02-30', '5 Jan', '5/1', '1970-01-01', '07:30:15'])(
   '%j is not a date',
+  (text) => {
+    expect(readDate(text)).toBeUndefined();
+  },
+);
+
+test.each(['mardi 5 mai 2026', 'mar. 4 août 2026', 'martes, 3 de noviembre de 2026'])(
+  'the weekday of %j is not read as March',
   (text) => {
     expect(readDate(text)).toBeUndefined();
   },

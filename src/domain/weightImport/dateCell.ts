@@ -44,6 +44,10 @@ function expandNumericDate(text: string): string {
   return text;
 }
 
+export function isTimeWithoutDate(text: string): boolean {
+  return TIME_PATTERN.exec(text)?.[0] === text;
+}
+
 /** Parses a date with an optional time. `timeText` is the cell of a time column, or empty. */
 export function parseDateCell(dateText: string, timeText: string): DateCell {
   const text = expandNumericDate(dateText);

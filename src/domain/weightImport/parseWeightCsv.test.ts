@@ -39,6 +39,22 @@ test.each([
     { dateOrder: 'dayFirst' },
   ],
   [
+    'Garmin',
+    'Time,Weight,Change,\n" Jan 5, 2027",\n9:02 PM,80.3 kg,0.2 kg,\n7:12 AM,80.1 kg,0.1 kg,',
+    {},
+  ],
+  [
+    'Google Fit',
+    'Date,Step count,Average weight (kg),Max weight (kg),Min weight (kg)\n2027-01-05,90,80.5,80.7,80.3',
+    {},
+  ],
+  [
+    'Cronometer',
+    'Day,Metric,Unit,Amount\n2027-01-05,Weight (Apple Health),kg,80.3\n2027-01-06,Body Fat,%,25',
+    {},
+  ],
+  ['Health Auto Export', 'Date/Time,Weight & Body Mass (kg)\n2027-01-05 00:00:00,80.3', {}],
+  [
     'a table of several quantities',
     'type,startDate,value,unit\nBodyMass,2027-01-05,80.3,kg\nLeanBodyMass,2027-01-06,60,kg',
     {},
@@ -80,6 +96,26 @@ test('a file with both units is read from the finer pounds column', async () => 
   expect(readings[0]?.weightKg).toBe(249 * KG_PER_POUND);
 });
 
+test.each([
+  ['Stone,Pounds', '12,9', 177],
+  ['Weight (st),lbs', '12,9', 177],
+  ['Weight (st),lbs', '12,', 168],
+  ['Weight (st),Weight (lb)', '12.6,177', 177],
+  ['St,Lb,Pounds', '12,9,177.4', 177.4],
+])('the columns %j with the cells %j are %d lb', async (names, cells, expectedPounds) => {
+  const { readings } = await resolveCsv(`Date,${names}\n2027-01-05,${cells}`);
+
+  expect(readings[0]?.weightKg).toBeCloseTo(expectedPounds * KG_PER_POUND);
+});
+
+test('a row with a day counter is not read as a header', async () => {
+  const { readings } = await resolveCsv(
+    'Day,Date,Weight\nDay 1,Jan 5 2027,80.3 kg\nDay 2,Jan 6 2027,\nDay 3,Jan 7 2027,80 kg',
+  );
+
+  expect(readings).toEqual(createReadings({ '2027-01-05': 80.3, '2027-01-07': 80 }));
+});
+
 test('a file of many chunks loses and repeats no row', async () => {
   const readings = createRegularReadings(Array(3650).fill(80.5), '2027-01-05');
   const lines = readings.map(({ date, weightKg }) => `"${date}","${weightKg}","two\nlines"`);
@@ -89,14 +125,18 @@ test('a file of many chunks loses and repeats no row', async () => {
   expect(result).toEqual({ readings, skippedRows: [] });
 });
 
-test.each(['Weight trend', 'Goal weight', 'Fat mass (kg)', 'Weight %', 'Weight change (lb)'])(
-  'the column %j is not read as weight',
-  async (name) => {
-    expect(await parseWeightCsv(`Date,${name}\n2027-01-05,80`)).toEqual({
-      refusal: { cause: 'noHeader' },
-    });
-  },
-);
+test.each([
+  'Weight trend',
+  'Average weight',
+  'Goal weight',
+  'Fat mass (kg)',
+  'Weight %',
+  'Weight change (lb)',
+])('the column %j is not read as weight', async (name) => {
+  expect(await parseWeightCsv(`Date,${name}\n2027-01-05,80`)).toEqual({
+    refusal: { cause: 'noHeader' },
+  });
+});
 
 test.each([
   ['is empty', '', { cause: 'noRows' }],

@@ -3,7 +3,7 @@ import { findColumnLayout, isTableHeader, type ColumnLayout } from './columnLayo
 import { CHUNK_LENGTH, readCsvRecords } from './csvRecords';
 import type { FileRefusal } from './fileRefusal';
 import { parseFileUnit } from './weightCell';
-import { parseWeightRow, type WeightRow } from './weightRow';
+import { inheritDate, parseWeightRow, type WeightRow } from './weightRow';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A line such as `#Units: kg` above the header. */
@@ -44,7 +44,7 @@ export async function parseWeightCsv(fileText: string): Promise<ParsedCsv> {
     } else if (isTableHeader(cells)) {
       layout = findColumnLayout(cells);
     } else {
-      rows.push(parseWeightRow(cells, rowNumber, layout, declaredUnit));
+      rows.push(inheritDate(parseWeightRow(cells, rowNumber, layout, declaredUnit), rows.at(-1)));
     }
   });
 

@@ -24,6 +24,12 @@ export function parseFileUnit(text: string): FileUnit | null {
   return UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
+/** Joins the cells of a stones column and a pounds column, which can hold the rest or the total. */
+export function joinStonesAndPounds(stonesText: string, poundsText: string): string {
+  const isTotal = (parseDecimal(poundsText) ?? 0) > POUNDS_PER_STONE;
+  return isTotal ? `${poundsText} lb` : `${stonesText} st ${poundsText} lb`;
+}
+
 function parseStonesAndPounds(text: string): WeightCell | null {
   const [, stonesText, poundsText = ''] = STONES_AND_POUNDS_PATTERN.exec(text) ?? [];
   const pounds = parseDecimal(poundsText);

@@ -1,6 +1,6 @@
 import { isWeightType, type ColumnLayout } from './columnLayout';
-import { parseDateCell, type DateCell } from './dateCell';
-import { parseWeightCell, type WeightCell } from './weightCell';
+import { isTimeWithoutDate, parseDateCell, type DateCell } from './dateCell';
+import { joinStonesAndPounds, parseWeightCell, type WeightCell } from './weightCell';
 
 const INTEGER_PATTERN = /^\d+$/;
 const MISSING_WEIGHT_PATTERN = /^(|-+|n\/?a|null|0+([.,]0+)?)$/i;
@@ -17,12 +17,19 @@ export interface WeightRow {
   weightCell: WeightCell | { fault: WeightFault };
 }
 
+function readWeightText(cells: readonly string[], layout: ColumnLayout): string {
+  const text = cells[layout.weightIndex] ?? '';
+  const poundsText = cells[layout.poundsIndex];
+  return poundsText ? joinStonesAndPounds(text, poundsText) : text;
+}
+
 function readWeightCell(
   cells: readonly string[],
   layout: ColumnLayout,
   declaredUnit: string,
 ): WeightRow['weightCell'] {
-  const [text = '', nextText = ''] = cells.slice(layout.weightIndex);
+  const text = readWeightText(cells, layout);
+  const nextText = cells[layout.weightIndex + 1] ?? '';
   const typeText = cells[layout.typeIndex];
   if (typeText !== undefined && !isWeightType(typeText)) return { fault: 'otherQuantity' };
   if (MISSING_WEIGHT_PATTERN.test(text)) return { fault: 'missingWeight' };
@@ -46,8 +53,14 @@ export function parseWeightRow(
   return {
     rowNumber,
     dateText,
-    weightText: cells[layout.weightIndex] ?? '',
+    weightText: readWeightText(cells, layout),
     dateCell: parseDateCell(dateText, cells[layout.timeIndex] ?? ''),
     weightCell: readWeightCell(cells, layout, declaredUnit),
   };
+}
+
+/** A file that is grouped by day has each date on its own row, above rows with only a time. */
+export function inheritDate(row: WeightRow, previousRow: WeightRow | undefined): WeightRow {
+  if (previousRow === undefined || !isTimeWithoutDate(row.dateText)) return row;
+  return { ...row, dateCell: { ...row.dateCell, dates: previousRow.dateCell.dates } };
 }
