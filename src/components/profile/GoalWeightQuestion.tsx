@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { convertFromMetric, DISPLAY_UNITS } from '../../domain/units/units';
+import { DISPLAY_UNITS } from '../../domain/units/units';
 import { calculateBmi, classifyBmi } from '../../domain/weight/bmi';
 import { createWeightFieldSchema } from '../../domain/weight/weightEntry';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -20,15 +20,7 @@ export function GoalWeightQuestion({
   const { currentWeightKg, goalWeightKg: storedGoalKg, heightCm } = answers;
   const { formatUnitField } = useFormatter();
   const unit = DISPLAY_UNITS[answers.unit].weight;
-
-  /** A new goal that displays as the current weight means maintaining it. */
-  function snapToCurrentWeight(goalKg: number): number {
-    if (goalKg === storedGoalKg || currentWeightKg === undefined) return goalKg;
-    const isEqual = convertFromMetric(goalKg, unit) === convertFromMetric(currentWeightKg, unit);
-    return isEqual ? currentWeightKg : goalKg;
-  }
-
-  const goalSchema = createWeightFieldSchema(unit, storedGoalKg).transform(snapToCurrentWeight);
+  const goalSchema = createWeightFieldSchema(unit, storedGoalKg);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ goal: goalSchema })),
     defaultValues: { goal: formatUnitField(storedGoalKg, unit) },
@@ -60,7 +52,9 @@ export function GoalWeightQuestion({
       />
       {typedGoalKg !== undefined && currentWeightKg !== undefined && (
         <View style={styles.summary}>
-          <GoalSummary changeKg={typedGoalKg - currentWeightKg} unit={unit} />
+          <GoalSummary
+            weights={{ currentWeightKg, goalWeightKg: typedGoalKg, unit: answers.unit }}
+          />
         </View>
       )}
       {isUnderweight && (

@@ -14,7 +14,7 @@ import { Note } from './Note';
 import { useChangeStyle } from './useChangeStyle';
 
 export function GoalCard({ overview }: { overview: WeightOverview }): ReactNode {
-  const { startEntry, rate, endDate } = overview;
+  const { startEntry, latestEntry, rate, endDate } = overview;
   const profile = useProfile();
   const formatter = useFormatter();
   const { unit, formatWeight, formatWeightValue, formatChangeValue } = useWeightFormatter();
@@ -24,7 +24,9 @@ export function GoalCard({ overview }: { overview: WeightOverview }): ReactNode 
     startEntry.weightKg,
   );
   const outlook =
-    status === 'inProgress' ? forecastGoalDate(profile, rate, endDate) : { kind: status };
+    status === 'inProgress'
+      ? forecastGoalDate(profile, rate, latestEntry.date, endDate)
+      : { kind: status };
   const note = GOAL_NOTES[outlook.kind];
 
   return (

@@ -7,6 +7,7 @@ const NEAR_ESTIMATE_DAY_COUNT = 240;
 
 export const GOAL_NOTES: Partial<Record<GoalForecast['kind'] | GoalProgress['status'], string>> = {
   noRate: 'Your weekly rate and goal date need 3 recent weigh-ins, spread over at least 2 weeks.',
+  stale: 'Your goal date needs a weigh-in from the last 7 days.',
   notApproaching: 'Your goal date will appear once your trend is heading towards your goal.',
   tooDistant: 'At this pace your goal is more than 2 years away, too far to put a date on.',
   maintaining: 'Your goal is to keep your weight, and you’re on track.',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { resolveGoalDirection } from '../../domain/profile/goal';
+import { calculateRemainingKg, resolveGoalDirection } from '../../domain/profile/goal';
 import type { GoalDirection } from '../../domain/profile/profile';
 import { useDisplayUnits, useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -21,7 +21,7 @@ export function PlanCard(): ReactNode {
   const { formatWithUnit } = useFormatter();
   const direction = resolveGoalDirection(profile);
   const { icon, title } = PLANS[direction];
-  const distanceKg = Math.abs(profile.goalWeightKg - profile.currentWeightKg);
+  const distanceKg = Math.abs(calculateRemainingKg(profile));
   return (
     <Card accessible variant="main" style={styles.card}>
       <IconTile icon={icon} size={56} foreground="onPrimary" background="primary" />

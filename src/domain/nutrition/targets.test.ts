@@ -9,6 +9,7 @@ const INPUTS: TargetInputs = {
   goalWeightKg: 62,
   goalDirection: 'lose',
   activityLevel: 'moderate',
+  unit: 'metric',
 };
 
 test('calculateTargets matches the documented example', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getYear, localDateSchema, type LocalDate } from '../dates/localDate';
-import { resolveGoalDirection } from '../profile/goal';
+import { resolveGoalDirection, type GoalState } from '../profile/goal';
 import type { ActivityLevel, GoalDirection, Profile, Sex } from '../profile/profile';
 import { KCAL_PER_GRAM, nutrientsSchema, type Nutrients } from './nutrients';
 
@@ -25,16 +25,8 @@ export const dailyTargetsSchema = nutrientsSchema.extend({
 });
 export type DailyTargets = z.infer<typeof dailyTargetsSchema>;
 
-export type TargetInputs = Pick<
-  Profile,
-  | 'sex'
-  | 'birthYear'
-  | 'heightCm'
-  | 'currentWeightKg'
-  | 'goalWeightKg'
-  | 'goalDirection'
-  | 'activityLevel'
->;
+export type TargetInputs = GoalState &
+  Pick<Profile, 'sex' | 'birthYear' | 'heightCm' | 'activityLevel'>;
 
 export interface EnergyBreakdown {
   bmrKcal: number;

@@ -1,14 +1,18 @@
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '../dates/localDate';
 import { calculateFraction } from '../numbers/arithmetic';
-import { resolveGoalDirection } from '../profile/goal';
-import type { GoalDirection, Profile } from '../profile/profile';
+import {
+  calculateRemainingKg,
+  isGoalReached,
+  resolveGoalDirection,
+  type GoalState,
+} from '../profile/goal';
+import type { GoalDirection } from '../profile/profile';
 import { DISPLAY_UNITS } from '../units/units';
+import { getWindowStartDate } from './movingAverage';
 import { calculateDisplayedChangeKg, classifyChange } from './weightChange';
 import type { WeightRate } from './weightRate';
 
 const MAX_FORECAST_DAY_COUNT = 730;
-
-type GoalState = Pick<Profile, 'currentWeightKg' | 'goalWeightKg' | 'goalDirection' | 'unit'>;
 
 export interface GoalProgress {
   status: 'inProgress' | 'reached' | 'maintaining';
@@ -20,15 +24,8 @@ export interface GoalProgress {
 }
 
 export type GoalForecast =
-  { kind: 'date'; date: LocalDate } | { kind: 'noRate' | 'notApproaching' | 'tooDistant' };
-
-/** Compares the displayed weights, so that "0.0 to goal" always counts as reached. */
-export function isGoalReached(state: GoalState): boolean {
-  if (state.goalDirection === 'maintain') return false;
-  const unit = DISPLAY_UNITS[state.unit].weight;
-  const remainingKg = calculateDisplayedChangeKg(state.currentWeightKg, state.goalWeightKg, unit);
-  return classifyChange(remainingKg, state.goalDirection) !== 'towardsGoal';
-}
+  | { kind: 'date'; date: LocalDate }
+  | { kind: 'noRate' | 'stale' | 'notApproaching' | 'tooDistant' };
 
 function getGoalStatus(state: GoalState): GoalProgress['status'] {
   if (isGoalReached(state)) return 'reached';
@@ -44,7 +41,7 @@ export function calculateGoalProgress(state: GoalState, startKg: number): GoalPr
   return {
     status,
     changeSinceStartKg: calculateDisplayedChangeKg(startKg, currentWeightKg, unit),
-    distanceKg: Math.abs(calculateDisplayedChangeKg(currentWeightKg, goalWeightKg, unit)),
+    distanceKg: Math.abs(calculateRemainingKg(state)),
     fraction: status === 'inProgress' ? calculateFraction(completedKg, totalKg) : 1,
   };
 }
@@ -59,9 +56,12 @@ export function getProgressDirection(state: GoalState): GoalDirection {
 export function forecastGoalDate(
   state: GoalState,
   rate: WeightRate | null,
+  latestReadingDate: LocalDate,
   today: LocalDate,
 ): GoalForecast {
   if (rate === null) return { kind: 'noRate' };
+  // The line would assume progress during a week that has no reading.
+  if (latestReadingDate < getWindowStartDate(today)) return { kind: 'stale' };
   if (classifyChange(rate.kgPerWeek, resolveGoalDirection(state)) !== 'towardsGoal') {
     return { kind: 'notApproaching' };
   }

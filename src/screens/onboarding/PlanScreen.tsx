@@ -27,9 +27,8 @@ export function PlanScreen(): ReactNode {
   const { formatWithUnit } = useFormatter();
   const completeOnboarding = useCompleteOnboarding();
   const answers = onboardingAnswersSchema.parse(useOnboardingAnswers());
-  const { currentWeightKg, goalWeightKg } = answers;
-  const inputs = { ...answers, ...createGoal(currentWeightKg, goalWeightKg, today) };
-  const units = DISPLAY_UNITS[answers.unit];
+  const inputs = { ...answers, ...createGoal(answers, today) };
+  const waterGoalMl = calculateDefaultWaterGoalMl(answers.currentWeightKg);
 
   async function savePlan(): Promise<void> {
     const result = await completeOnboarding(answers);
@@ -42,7 +41,7 @@ export function PlanScreen(): ReactNode {
         <Text role="heading" variant="title" align="center">
           Your daily plan is ready
         </Text>
-        <GoalSummary changeKg={goalWeightKg - currentWeightKg} unit={units.weight} />
+        <GoalSummary weights={answers} />
       </View>
       <TargetsCard targets={calculateTargets(inputs, today)} />
       <ListCard>
@@ -51,7 +50,7 @@ export function PlanScreen(): ReactNode {
             <IconTile icon="water" size={36} foreground="water" background="waterContainer" />
           }
           title="Water"
-          value={formatWithUnit(calculateDefaultWaterGoalMl(currentWeightKg), units.volume)}
+          value={formatWithUnit(waterGoalMl, DISPLAY_UNITS[answers.unit].volume)}
         />
       </ListCard>
       <SectionHeader title="How it adds up" />

@@ -14,7 +14,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { IconTile } from '../../components/ui/Tile';
-import { isGoalReached } from '../../domain/weight/goalProgress';
+import { isGoalReached } from '../../domain/profile/goal';
 import { useProfile } from '../../hooks/profile';
 import { useWeightOverview } from '../../hooks/weights';
 import { useStackNavigation } from '../../navigation/stack';

@@ -17,7 +17,7 @@ export function completeOnboarding(
     const storedProfile = await selectProfile(transaction);
     const profile = profileSchema.parse({
       ...answers,
-      ...createGoal(answers.currentWeightKg, answers.goalWeightKg, today),
+      ...createGoal(answers, today),
       id: storedProfile?.id ?? generateId(),
       targetsManual: false,
       waterGoalMl: calculateDefaultWaterGoalMl(answers.currentWeightKg),

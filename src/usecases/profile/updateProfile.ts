@@ -16,9 +16,7 @@ export function updateProfile(services: StorageServices, changes: ProfileChanges
     const storedProfile = await selectRequiredProfile(transaction);
     const profile = profileSchema.parse({ ...storedProfile, ...changes });
     const newGoal =
-      profile.goalWeightKg === storedProfile.goalWeightKg
-        ? null
-        : createGoal(profile.currentWeightKg, profile.goalWeightKg, today);
+      profile.goalWeightKg === storedProfile.goalWeightKg ? null : createGoal(profile, today);
     await saveProfile(transaction, { ...profile, ...newGoal }, today);
   });
 }

@@ -1,7 +1,7 @@
 import { selectRequiredProfile } from '../../database/profileRepository';
 import { deleteWeightEntries, upsertWeightEntries } from '../../database/weightRepository';
 import type { LocalDate } from '../../domain/dates/localDate';
-import { isGoalReached } from '../../domain/weight/goalProgress';
+import { isGoalReached } from '../../domain/profile/goal';
 import { weightEntrySchema, type WeightReading } from '../../domain/weight/weightEntry';
 import { getToday } from '../../services/clock';
 import type { StorageServices } from '../../services/services';

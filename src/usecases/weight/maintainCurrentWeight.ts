@@ -9,7 +9,7 @@ export function maintainCurrentWeight({ database, clock }: StorageServices): Pro
   const today = getToday(clock);
   return database.runTransaction(async (transaction) => {
     const profile = await selectRequiredProfile(transaction);
-    const goal = createGoal(profile.currentWeightKg, profile.currentWeightKg, today);
+    const goal = createGoal({ ...profile, goalWeightKg: profile.currentWeightKg }, today);
     await saveProfile(transaction, { ...profile, ...goal }, today);
   });
 }
