@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { localDateSchema } from '../dates/localDate';
 import { clampToRange } from '../numbers/arithmetic';
-import { unitSystemSchema } from '../units/units';
+import { ML_PER_FLUID_OUNCE, unitSystemSchema, type UnitSystem } from '../units/units';
 import { weightKgSchema } from '../weight/weightEntry';
 
 export const HEIGHT_CM_RANGE = { min: 100, max: 250 } as const;
@@ -10,7 +10,10 @@ export const AGE_RANGE = { min: 18, max: 110 } as const;
 export const WATER_GOAL_ML_RANGE = { min: 500, max: 6000 } as const;
 
 const WATER_ML_PER_KG = 35;
-const WATER_GOAL_STEP_ML = 50;
+const WATER_GOAL_STEPS_ML: Record<UnitSystem, number> = {
+  metric: 50,
+  imperial: 2 * ML_PER_FLUID_OUNCE,
+};
 
 export const profileSchema = z.object({
   id: z.string().min(1),
@@ -35,7 +38,8 @@ export type Sex = Profile['sex'];
 export type ActivityLevel = Profile['activityLevel'];
 export type GoalDirection = Profile['goalDirection'];
 
-export function calculateDefaultWaterGoalMl(weightKg: number): number {
-  const stepCount = Math.round((weightKg * WATER_ML_PER_KG) / WATER_GOAL_STEP_ML);
-  return clampToRange(stepCount * WATER_GOAL_STEP_ML, WATER_GOAL_ML_RANGE);
+export function calculateDefaultWaterGoalMl(weightKg: number, unit: UnitSystem): number {
+  const stepMl = WATER_GOAL_STEPS_ML[unit];
+  const stepCount = Math.round((weightKg * WATER_ML_PER_KG) / stepMl);
+  return clampToRange(Math.round(stepCount * stepMl), WATER_GOAL_ML_RANGE);
 }

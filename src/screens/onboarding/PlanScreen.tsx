@@ -28,7 +28,7 @@ export function PlanScreen(): ReactNode {
   const completeOnboarding = useCompleteOnboarding();
   const answers = onboardingAnswersSchema.parse(useOnboardingAnswers());
   const inputs = { ...answers, ...createGoal(answers, today) };
-  const waterGoalMl = calculateDefaultWaterGoalMl(answers.currentWeightKg);
+  const waterGoalMl = calculateDefaultWaterGoalMl(answers.currentWeightKg, answers.unit);
 
   async function savePlan(): Promise<void> {
     const result = await completeOnboarding(answers);

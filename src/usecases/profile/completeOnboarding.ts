@@ -20,7 +20,7 @@ export function completeOnboarding(
       ...createGoal(answers, today),
       id: storedProfile?.id ?? generateId(),
       targetsManual: false,
-      waterGoalMl: calculateDefaultWaterGoalMl(answers.currentWeightKg),
+      waterGoalMl: calculateDefaultWaterGoalMl(answers.currentWeightKg, answers.unit),
       createdAt: clock.getTime(),
     });
     await saveProfile(transaction, profile, today);
