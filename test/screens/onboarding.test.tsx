@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectProfile } from '../../src/database/profileRepository';
 import { selectLatestWeightEntry } from '../../src/database/weightRepository';
 import { TEST_DATE } from '../createStorageServices';
 import { createTestServices } from '../createTestServices';
 import { answerQuestions } from '../onboardingSteps';
-import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
+import { fillField, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 import { TEST_LOCALE } from '../testLocale';
 
 test('a question without a selection shows an error', async () => {
@@ -53,6 +53,18 @@ test('switching units converts the typed height', async () => {
 
   expect(screen.getByLabelText('Feet')).toHaveDisplayValue('6');
   expect(screen.getByLabelText('Inches')).toHaveDisplayValue('0');
+});
+
+test('the return key in the feet field does not skip the inches', async () => {
+  await renderApp(createTestServices());
+  await answerQuestions(2);
+  await pressControl('radio', 'Imperial');
+  await fillField('Feet', '5');
+
+  fireEvent(screen.getByLabelText('Feet'), 'submitEditing');
+  await flushUpdates();
+
+  expect(screen.getByRole('heading', { name: 'How tall are you?' })).toBeOnTheScreen();
 });
 
 test('a weight typed after switching units is validated in the new unit', async () => {

@@ -26,7 +26,7 @@ export function HeightQuestion({ answers, onSubmit, ...layoutProps }: QuestionPr
   const formatter = useFormatter();
   const [{ unit, exactCm }, setDraft] = useState({ unit: answers.unit, exactCm: answers.heightCm });
   const schema = createHeightFormSchema(unit, exactCm);
-  const { control, handleSubmit, getValues, reset } = useForm({
+  const { control, handleSubmit, getValues, reset, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: formatHeightFields(exactCm, formatter),
   });
@@ -61,6 +61,9 @@ export function HeightQuestion({ answers, onSubmit, ...layoutProps }: QuestionPr
             unit="ft"
             inputMode="numeric"
             autoFocus
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('inches')}
             style={styles.column}
           />
           <NumberField
