@@ -59,8 +59,10 @@ function createRepeatableServices(connection: SqlConnection) {
   const database = createSqlDatabase(async () => connection, MIGRATIONS);
   const host = { ...createTestServices(), database, generateId: () => `id-${idCount++}` };
   const services = createFakeServices(host, 'granted');
-  // Scheduled notification identifiers are stored by a separate write.
+  services.locationTracker.isPlaybackAutomatic = false;
+  // Notification identifiers and an activity's step count are stored by separate, optional writes.
   services.reminderScheduler.setPermission('denied');
+  services.stepCounter.access = 'denied';
   return services;
 }
 

@@ -1,21 +1,25 @@
 import { SAMPLE_ANSWERS } from '../../dev/scenarios/sampleAnswers';
 import { seedHistory } from '../../dev/scenarios/seedHistory';
 import { selectActiveActivity } from '../../src/database/activityRepository';
+import { upsertFood } from '../../src/database/foodRepository';
 import { addDays, listDates } from '../../src/domain/dates/localDate';
 import { deleteAllData } from '../../src/usecases/backup/deleteAllData';
 import { copyEntries } from '../../src/usecases/diary/copyEntries';
 import { logFoods } from '../../src/usecases/diary/logFoods';
+import { saveMeal } from '../../src/usecases/diary/saveMeal';
 import { addCustomPortion } from '../../src/usecases/food/customPortions';
+import { saveOwnFood } from '../../src/usecases/food/saveOwnFood';
 import { completeOnboarding } from '../../src/usecases/profile/completeOnboarding';
 import { updateProfile } from '../../src/usecases/profile/updateProfile';
 import { updateTargets } from '../../src/usecases/profile/updateTargets';
+import { pauseRecording, startRecording } from '../../src/usecases/tracking/controlRecording';
 import { finishRecording, saveActivity } from '../../src/usecases/tracking/finishRecording';
 import { changeWeights } from '../../src/usecases/weight/changeWeights';
 import { recordUnsavedRun, restoreText } from '../backupSteps';
 import { seedProfile, TEST_DATE } from '../createStorageServices';
 import type { TestServices } from '../createTestServices';
 import exportFixture from '../fixtures/export-v1.json';
-import { createEntry, SOUP } from '../sampleEntries';
+import { createEntry, SAVED_BRUNCH, SOUP } from '../sampleEntries';
 import { BOILED_EGG, EGG_PORTION } from '../sampleFoods';
 
 export interface WriteCase {
@@ -29,6 +33,7 @@ const FOOD_ITEMS = [BOILED_EGG, { ...BOILED_EGG, id: 'duck-egg' }].map((food) =>
   food,
   serving: { portion: EGG_PORTION, quantity: 2 },
 }));
+const FOOD_DRAFT = { ...BOILED_EGG, portions: [{ portionId: null, label: 'egg', amount: 60 }] };
 /** More rows than one INSERT statement holds. */
 const IMPORTED_READINGS = listDates(addDays(TEST_DATE, -699), 700).map((date) => ({
   date,
@@ -64,6 +69,19 @@ export const WRITE_CASES: WriteCase[] = [
       addCustomPortion(services, { food: BOILED_EGG, portion: { ...EGG_PORTION, id: 'large' } }),
   },
   {
+    name: 'creating an own food',
+    runWrite: (services) => saveOwnFood(services, { draft: FOOD_DRAFT }),
+  },
+  {
+    name: 'editing an own food',
+    seedDatabase: ({ database }) => upsertFood(database, BOILED_EGG),
+    runWrite: (services) => saveOwnFood(services, { draft: FOOD_DRAFT, originalFood: BOILED_EGG }),
+  },
+  {
+    name: 'saving a meal',
+    runWrite: (services) => saveMeal(services, SAVED_BRUNCH),
+  },
+  {
     name: 'copying a day',
     seedDatabase: seedProfile,
     runWrite: (services) =>
@@ -74,6 +92,17 @@ export const WRITE_CASES: WriteCase[] = [
     seedDatabase: seedProfile,
     runWrite: (services) => changeWeights(services, { savedReadings: IMPORTED_READINGS }),
   },
+  {
+    name: 'starting a recording',
+    runWrite: (services) => startRecording(services, 'run'),
+  },
+  { name: 'pausing a recording', seedDatabase: seedRecording, runWrite: pauseRecording },
+  {
+    name: 'resuming a recording',
+    seedDatabase: (services) => seedRecording(services).then(() => pauseRecording(services)),
+    runWrite: (services) => startRecording(services, 'run'),
+  },
+  { name: 'finishing a recording', seedDatabase: seedRecording, runWrite: finishRecording },
   {
     name: 'storing location fixes',
     seedDatabase: seedRecording,
