@@ -12,7 +12,7 @@ export const ACTIVITY_LEVEL_TEXTS: Record<ActivityLevel, { label: string; descri
   sedentary: { label: 'Sedentary', description: 'Mostly sitting' },
   light: { label: 'Lightly active', description: 'On your feet now and then' },
   moderate: { label: 'Moderately active', description: 'On your feet much of the day' },
-  active: { label: 'Active', description: 'Physical work or sport most days' },
+  active: { label: 'Active', description: 'Physical work or other sport most days' },
   very: { label: 'Very active', description: 'Hard physical work every day' },
 };
 

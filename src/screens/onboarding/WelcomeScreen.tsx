@@ -33,14 +33,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           Oatmile
         </Text>
         <Text color="onSurfaceVariant" align="center">
-          Food, water, weight and runs in one place.
+          {'Food, water, weight and runs,\nkept on your phone.'}
         </Text>
       </View>
       <ListCard>
         <ListRow
           leading={<IconTile icon="restaurant" foreground="calories" />}
           title="Log food the way you say it"
-          subtitle="“2 eggs” or “a bowl of yoghurt”, with calories and protein counted"
+          subtitle="“2 eggs” or “a bowl of yoghurt”, and it’s all counted"
         />
         <ListRow
           leading={<IconTile icon="trending-down" foreground="weightTrend" />}

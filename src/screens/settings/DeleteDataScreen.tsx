@@ -50,8 +50,8 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
         title="Delete all data?"
         message="This erases all your records from this phone, and stops reminders and any recording."
       />
-      <StoredRecordsCard />
       <Banner icon="time-outline" title={lastExportText} message="There is no cloud backup." />
+      <StoredRecordsCard />
     </Screen>
   );
 }

@@ -61,10 +61,7 @@ export function WeightRuler(props: WeightRulerProps): ReactNode {
   }
 
   return (
-    <GestureDetector
-      gesture={createRulerGesture(position, lastMoveTime, stepRange)}
-      touchAction="pan-y"
-    >
+    <GestureDetector gesture={createRulerGesture(position, lastMoveTime, stepRange)}>
       <View
         accessible
         accessibilityRole="adjustable"

@@ -65,7 +65,7 @@ export function ImportStartStep(props: { onFileRead: (file: WeightFile) => void 
       <Card variant="main" style={styles.introduction}>
         <ImportIllustration />
         <Text variant="figure" align="center">
-          Bring your history with you
+          Bring your history
         </Text>
         <Text color="onSurfaceVariant" align="center">
           Add past weigh-ins from a smart scale, another app or your own spreadsheet. The file stays

@@ -1,7 +1,7 @@
 import type { FileRefusal } from '../../../domain/weightImport/fileRefusal';
 import type { SkipReason } from '../../../domain/weightImport/resolveRows';
 
-export const IMPORT_TITLE = 'Import weight history';
+export const IMPORT_TITLE = 'Import weights';
 
 const REFUSAL_MESSAGES = {
   tooLarge: 'It’s larger than 10 MB. Export only your weight, or split the file.',
