@@ -4,8 +4,8 @@ import { clampToRange } from '../../../domain/numbers/arithmetic';
 import type { ChartGeometry } from '../../../domain/weight/chart/chartGeometry';
 import { useColors } from '../../../theme/useTheme';
 
-export const READING_OPACITY = 0.5;
-const DENSE_READING_OPACITY = 0.3;
+export const READING_OPACITY = 0.7;
+const DENSE_READING_OPACITY = 0.4;
 const DOT_SIZE_RANGE = { min: 2.5, max: 5.5 };
 const DOT_SIZE_PER_DAY_WIDTH = 1.2;
 
