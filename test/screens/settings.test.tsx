@@ -99,6 +99,15 @@ test('the macro total can be saved as the manual calorie target', async () => {
   expect(screen.getByLabelText('Daily targets, Manual, 1,799 kcal')).toBeOnTheScreen();
 });
 
+test('carbs can take up the rest of a manual calorie target', async () => {
+  await openManualTargets();
+  await fillField('Calories', '2047');
+
+  await pressButton('Set carbs to 276 g');
+
+  expect(screen.getByText('Matches your calorie target')).toBeOnTheScreen();
+});
+
 test('a manual target under 1200 kcal is refused at the field', async () => {
   await openManualTargets();
 

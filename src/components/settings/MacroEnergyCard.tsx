@@ -1,34 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateFraction, isInRange } from '../../domain/numbers/arithmetic';
-import {
-  calculateMacroEnergy,
-  calculateMacroSurplusKcal,
-  KCAL_TARGET_RANGE,
-  type MacroValues,
-} from '../../domain/nutrition/manualTargets';
+import { calculateFraction } from '../../domain/numbers/arithmetic';
+import { calculateMacroEnergy, type MacroValues } from '../../domain/nutrition/manualTargets';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MACROS } from '../nutrition/macros';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Stat, StatRow } from '../ui/Stat';
+import { MacroComparison, type TargetChangeHandler } from './MacroComparison';
 
 interface MacroEnergyCardProps {
   macroGrams: MacroValues;
   /** Undefined while the calorie field is invalid. */
   targetKcal: number | undefined;
-  onChangeTargetKcal: (kcal: number) => void;
+  onChangeTarget: TargetChangeHandler;
 }
 
 /** Shows the energy of the typed macros, and how it compares with the typed calorie target. */
 export function MacroEnergyCard(props: MacroEnergyCardProps): ReactNode {
-  const { macroGrams, targetKcal, onChangeTargetKcal } = props;
+  const { macroGrams, targetKcal, onChangeTarget } = props;
   const { formatNumber } = useFormatter();
   const { totalKcal, kcalByMacro } = calculateMacroEnergy(macroGrams);
-  const surplusKcal =
-    targetKcal === undefined ? null : calculateMacroSurplusKcal(totalKcal, targetKcal);
   return (
     <Card variant="main" style={styles.card}>
       <Stat
@@ -48,22 +40,11 @@ export function MacroEnergyCard(props: MacroEnergyCardProps): ReactNode {
           );
         })}
       </StatRow>
-      {surplusKcal === 0 && (
-        <Banner tone="success" icon="checkmark-circle" title="Matches your calorie target" />
-      )}
-      {surplusKcal !== null && surplusKcal !== 0 && (
-        <Banner
-          tone="warning"
-          icon="information-circle"
-          title={`${formatNumber(Math.abs(surplusKcal))} kcal ${surplusKcal > 0 ? 'above' : 'below'} your calorie target`}
-        />
-      )}
-      {surplusKcal !== 0 && isInRange(totalKcal, KCAL_TARGET_RANGE) && (
-        <Button
-          label={`Set calories to ${formatNumber(totalKcal)}`}
-          variant="tonal"
-          size="small"
-          onPress={() => onChangeTargetKcal(totalKcal)}
+      {targetKcal !== undefined && (
+        <MacroComparison
+          macroGrams={macroGrams}
+          targetKcal={targetKcal}
+          onChangeTarget={onChangeTarget}
         />
       )}
     </Card>

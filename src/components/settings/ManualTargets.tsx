@@ -10,14 +10,15 @@ import type { Nutrients } from '../../domain/nutrition/nutrients';
 import { MACROS } from '../nutrition/macros';
 import { NumberField } from '../ui/FormField';
 import { Footnote } from './Footnote';
+import type { TargetChangeHandler } from './MacroComparison';
 import { MacroEnergyCard } from './MacroEnergyCard';
 
 interface ManualTargetsProps {
   control: Control<ManualTargetsFields, unknown, Nutrients>;
-  onChangeTargetKcal: (kcal: number) => void;
+  onChangeTarget: TargetChangeHandler;
 }
 
-export function ManualTargets({ control, onChangeTargetKcal }: ManualTargetsProps): ReactNode {
+export function ManualTargets({ control, onChangeTarget }: ManualTargetsProps): ReactNode {
   const fields = useWatch({ control });
   const macroGrams = macroTargetsFormSchema.safeParse(fields).data;
   return (
@@ -47,7 +48,7 @@ export function ManualTargets({ control, onChangeTargetKcal }: ManualTargetsProp
         <MacroEnergyCard
           macroGrams={macroGrams}
           targetKcal={manualTargetsFormSchema.shape.kcal.safeParse(fields.kcal).data}
-          onChangeTargetKcal={onChangeTargetKcal}
+          onChangeTarget={onChangeTarget}
         />
       )}
       <Footnote>

@@ -1,4 +1,5 @@
 import {
+  calculateBalancingCarbG,
   calculateMacroEnergy,
   calculateMacroSurplusKcal,
   manualTargetsFormSchema,
@@ -33,4 +34,8 @@ test.each([
   const result = manualTargetsFormSchema.safeParse({ ...VALID_FIELDS, [field]: text });
 
   expect(result.success).toBe(isValid);
+});
+
+test('calculateBalancingCarbG returns null instead of a negative amount', () => {
+  expect(calculateBalancingCarbG(20, 100)).toBeNull();
 });

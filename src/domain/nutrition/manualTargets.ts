@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { NumberRange } from '../numbers/arithmetic';
+import { isInRange, type NumberRange } from '../numbers/arithmetic';
 import { createNumberFieldSchema, type NumberFieldSchema } from '../numbers/numberField';
 import { KCAL_PER_GRAM, type Nutrients } from './nutrients';
 import { MIN_KCAL_TARGET } from './targets';
@@ -49,4 +49,10 @@ export function calculateMacroEnergy(grams: MacroValues): MacroEnergy {
 export function calculateMacroSurplusKcal(macroKcal: number, targetKcal: number): number {
   const surplusKcal = macroKcal - targetKcal;
   return Math.abs(surplusKcal) <= ROUNDING_TOLERANCE_KCAL ? 0 : surplusKcal;
+}
+
+/** Returns the carb target that cancels `surplusKcal`, or null when it would be out of range. */
+export function calculateBalancingCarbG(carbG: number, surplusKcal: number): number | null {
+  const balancingCarbG = Math.round(carbG - surplusKcal / KCAL_PER_GRAM.carb);
+  return isInRange(balancingCarbG, MACRO_TARGET_G_RANGE) ? balancingCarbG : null;
 }

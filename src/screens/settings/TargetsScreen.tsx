@@ -51,8 +51,8 @@ function TargetsForm({ storedTargets }: { storedTargets: Nutrients }): ReactNode
     navigation.goBack();
   }
 
-  function setTargetKcal(kcal: number): void {
-    setValue('kcal', String(kcal), { shouldDirty: true, shouldValidate: true });
+  function setTarget(name: keyof Nutrients, value: number): void {
+    setValue(name, String(value), { shouldDirty: true, shouldValidate: true });
   }
 
   const submitForm = mode === 'manual' ? handleSubmit(saveTargets) : () => saveTargets(null);
@@ -65,7 +65,7 @@ function TargetsForm({ storedTargets }: { storedTargets: Nutrients }): ReactNode
         onChange={setMode}
       />
       {mode === 'manual' ? (
-        <ManualTargets control={control} onChangeTargetKcal={setTargetKcal} />
+        <ManualTargets control={control} onChangeTarget={setTarget} />
       ) : (
         <AutomaticTargets />
       )}
