@@ -124,3 +124,13 @@ test('a failed save is reported and keeps the typed weight', async () => {
   expect(screen.getByText('That didn’t save. Please try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('69.5');
 });
+
+test("Today's card logs a weight for the selected past day", async () => {
+  const services = await renderProgress();
+  await pressControl('tab', 'Today');
+  await pressControl('radio', /^Friday/);
+
+  await submitWeight('70.4');
+
+  expect(await readWeightsByDate(services)).toEqual({ '2027-01-08': 70.4, [TEST_DATE]: 70 });
+});

@@ -5,6 +5,8 @@ import type { WeightEntry } from '../../domain/weight/weightEntry';
 import { useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenProgress } from '../../hooks/useOpenProgress';
+import { useSelectedDate } from '../../hooks/useSelectedDate';
+import { useToday } from '../../hooks/useToday';
 import { useWeightFormatter } from '../../hooks/useWeightFormatter';
 import { useLatestWeightEntry } from '../../hooks/weights';
 import { useStackNavigation } from '../../navigation/stack';
@@ -39,6 +41,8 @@ function LatestWeight({ entry }: { entry: WeightEntry }): ReactNode {
 export function TodayWeightCard(): ReactNode {
   const navigation = useStackNavigation();
   const openProgress = useOpenProgress();
+  const [date] = useSelectedDate();
+  const isPastDate = date < useToday();
   const latestQuery = useLatestWeightEntry();
   return (
     <View style={styles.container}>
@@ -60,7 +64,7 @@ export function TodayWeightCard(): ReactNode {
                 icon="add"
                 variant="tonal"
                 accessibilityLabel="Add weight"
-                onPress={() => navigation.navigate('AddWeight')}
+                onPress={() => navigation.navigate('AddWeight', isPastDate ? { date } : undefined)}
               />
             </View>
           </Card>

@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../domain/dates/localDate';
 import type { WeightEntry } from '../../domain/weight/weightEntry';
 import { AddWeightScreen } from '../../screens/progress/AddWeightScreen';
 import { EditWeightScreen } from '../../screens/progress/EditWeightScreen';
@@ -6,7 +7,7 @@ import { WeightImportScreen } from '../../screens/progress/WeightImportScreen';
 import { SLIDE_UP_OPTIONS, Stack } from '../stack';
 
 export type ProgressParams = {
-  AddWeight: undefined;
+  AddWeight: { date: LocalDate } | undefined;
   EditWeight: { entry: WeightEntry };
   WeightHistory: undefined;
   WeightImport: undefined;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { WeightForm } from '../../components/progress/form/WeightForm';
+import type { ScreenProps } from '../../navigation/routeParams';
 
-export function AddWeightScreen(): ReactNode {
-  return <WeightForm title="Add weight" />;
+export function AddWeightScreen({ route }: ScreenProps<'AddWeight'>): ReactNode {
+  return <WeightForm title="Add weight" defaultDate={route.params?.date} />;
 }

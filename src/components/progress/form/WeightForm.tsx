@@ -25,11 +25,13 @@ import { WeightPicker } from './WeightPicker';
 
 interface WeightFormProps {
   title: string;
+  /** The date of a new entry. Without it, the form follows today. */
+  defaultDate?: LocalDate;
   editedEntry?: WeightEntry;
 }
 
 /** The screen that adds a weight, or edits `editedEntry`. */
-export function WeightForm({ title, editedEntry }: WeightFormProps): ReactNode {
+export function WeightForm({ title, defaultDate, editedEntry }: WeightFormProps): ReactNode {
   const navigation = useStackNavigation();
   const openProgress = useOpenProgress();
   const today = useToday();
@@ -40,7 +42,7 @@ export function WeightForm({ title, editedEntry }: WeightFormProps): ReactNode {
 
   const [initialKg] = useState(editedEntry?.weightKg ?? currentWeightKg);
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
-  const initialDate = editedEntry?.date ?? today;
+  const initialDate = editedEntry?.date ?? defaultDate ?? today;
   const date = pickedDate ?? initialDate;
   const nearbyQuery = useWeightSeries(getNearbyRange(date));
   const weightSchema = createWeightFieldSchema(unit, initialKg);
