@@ -66,7 +66,7 @@ function createRepeatableServices(connection: SqlConnection) {
   return services;
 }
 
-// A restore logs a fault that occurs after its commit.
+// A restore and a finished recording log a fault that occurs after their commit.
 beforeEach(() => void captureConsole('warn'));
 
 test.each(WRITE_CASES)('$name is atomic', ({ seedDatabase, runWrite }) =>

@@ -94,7 +94,11 @@ export const WRITE_CASES: WriteCase[] = [
   },
   {
     name: 'starting a recording',
-    runWrite: (services) => startRecording(services, 'run'),
+    runWrite: (services) => {
+      // The fake tracker's own database read is not part of the write.
+      jest.spyOn(services.locationTracker, 'startUpdates').mockResolvedValue();
+      return startRecording(services, 'run');
+    },
   },
   { name: 'pausing a recording', seedDatabase: seedRecording, runWrite: pauseRecording },
   {
