@@ -88,7 +88,7 @@ test('weight: first days, questions and the goal', async ({ page }) => {
 test('weight: import', async ({ page }) => {
   await openScenario(page, 'empty_day');
   await openTab(page, 'Progress');
-  await tapButton(page, /^Import weight history/);
+  await tapButton(page, /^Import weights/);
   await captureScreen(page, 'weight-c1-import');
   await chooseCsvFile(page, ['Date,Steps', '2027-01-05,9000']);
   await captureScreen(page, 'weight-c2-import-refused');
@@ -121,7 +121,7 @@ test('weight: no entries and only old entries', async ({ page }) => {
   await page.getByText(/deleted$/).waitFor();
   await scrollToHeading(page, 'Calories');
   await captureScreen(page, 'weight-d2-no-entries');
-  await tapButton(page, /^Import weight history/);
+  await tapButton(page, /^Import weights/);
   await chooseCsvFile(page, ['Date,Weight (kg)', ...createWeeklyRows('2026-10-20')]);
   await tapButton(page, 'Import 14 weigh-ins');
   await tapButton(page, 'See my progress');

@@ -4,6 +4,7 @@ import { requestConfirmation } from '../stores/confirmationStore';
 import { showToast } from '../stores/toastStore';
 import type { WeightChangeOutcome } from '../usecases/weight/changeWeights';
 import { useServices } from './useServices';
+import { useToday } from './useToday';
 import { useWeightFormatter } from './useWeightFormatter';
 import { useChangeWeights } from './weights';
 
@@ -16,6 +17,7 @@ type SaveWeight = (
 /** Saves a weight in place of any `editedEntry`. Confirms a large change and a replacement. */
 export function useSaveWeight(editedEntry: WeightEntry | undefined): SaveWeight {
   const { haptics } = useServices();
+  const today = useToday();
   const { unit, formatWeight, formatShortDate } = useWeightFormatter();
   const changeWeights = useChangeWeights();
 
@@ -49,9 +51,8 @@ export function useSaveWeight(editedEntry: WeightEntry | undefined): SaveWeight 
     });
     if (!result.isSuccess) return null;
     haptics.playEffect('success');
-    showToast({
-      message: `${formatWeight(draft.weightKg)} saved for ${formatShortDate(draft.date)}`,
-    });
+    const dateText = draft.date === today ? 'today' : formatShortDate(draft.date);
+    showToast({ message: `${formatWeight(draft.weightKg)} saved for ${dateText}` });
     return result.data;
   };
 }

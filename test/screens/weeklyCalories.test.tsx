@@ -18,7 +18,7 @@ test('the weekly average leaves out empty days and states the day count', async 
   await renderWeeklyCalories(listDates('2027-01-04', 5), 1650);
 
   expect(screen.getByLabelText(/^Daily average: 1,650/)).toBeOnTheScreen();
-  expect(screen.getByText('Over 5 days')).toBeOnTheScreen();
+  expect(screen.getByText('Averaged over 5 days')).toBeOnTheScreen();
 });
 
 test("an earlier week shows each day against that day's target", async () => {

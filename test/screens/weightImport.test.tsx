@@ -8,7 +8,7 @@ const CONFLICTING_CSV = 'Date,Weight (kg)\n2026-03-01,74\n2027-01-09,71\nTotal,1
 
 async function chooseFile(services: TestServices, text: string) {
   services.fileTransfer.setPickedFile('weights.csv', text);
-  await pressButton(/^Import weight history/);
+  await pressButton(/^Import weights/);
   await pressButton('Choose a CSV file');
   return services;
 }

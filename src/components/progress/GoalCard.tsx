@@ -32,6 +32,9 @@ export function GoalCard({ overview }: { overview: WeightOverview }): ReactNode 
   return (
     <Card style={styles.card}>
       <StatRow>
+        {outlook.kind !== 'date' && (
+          <Stat label="Latest" value={formatWeightValue(latestEntry.weightKg)} unit={unit.symbol} />
+        )}
         <Stat
           label="Since start"
           value={formatChangeValue(changeSinceStartKg)}
@@ -43,16 +46,10 @@ export function GoalCard({ overview }: { overview: WeightOverview }): ReactNode 
           value={formatWeightValue(distanceKg)}
           unit={unit.symbol}
         />
-        {outlook.kind === 'date' ? (
+        {outlook.kind === 'date' && (
           <Stat
             label="At this pace"
             value={formatEstimatedDate(outlook.date, endDate, formatter)}
-          />
-        ) : (
-          <Stat
-            label="Latest"
-            value={formatWeightValue(profile.currentWeightKg)}
-            unit={unit.symbol}
           />
         )}
       </StatRow>

@@ -12,14 +12,17 @@ import { GoalIllustration } from './GoalIllustration';
 
 export function GoalReachedCard(): ReactNode {
   const navigation = useStackNavigation();
-  const { currentWeightKg, goalWeightKg } = useProfile();
+  const { currentWeightKg, goalWeightKg, targetsManual } = useProfile();
   const { formatWeight } = useWeightFormatter();
   const maintainCurrentWeight = useMaintainCurrentWeight();
 
   async function handleMaintain(): Promise<void> {
     const result = await maintainCurrentWeight();
     if (!result.isSuccess) return;
-    showToast({ message: `Your goal is now to stay at ${formatWeight(currentWeightKg)}` });
+    const goalText = `Your goal is now to stay at ${formatWeight(currentWeightKg)}`;
+    showToast({
+      message: targetsManual ? `${goalText}. Your manual targets are unchanged.` : goalText,
+    });
   }
 
   return (

@@ -17,7 +17,7 @@ export function DataGroup(): ReactNode {
       <SettingsRow
         icon="document-text-outline"
         title="Import weights"
-        subtitle="From a spreadsheet or another app"
+        subtitle="From another app or a spreadsheet"
         onPress={() => navigation.navigate('WeightImport')}
       />
       <SettingsRow

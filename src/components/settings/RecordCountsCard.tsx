@@ -21,9 +21,9 @@ const COLLECTIONS: readonly {
 }[] = [
   { name: 'diaryEntries', label: 'Diary entries', icon: 'restaurant', color: 'calories' },
   { name: 'weightEntries', label: 'Weigh-ins', icon: 'scale', color: 'weightTrend' },
-  { name: 'waterLogs', label: 'Drinks', icon: 'water', color: 'water' },
+  { name: 'waterLogs', label: 'Water logs', icon: 'water', color: 'water' },
   { name: 'activities', label: 'Activities', icon: 'walk', color: 'success' },
-  { name: 'foods', label: 'Foods', icon: 'nutrition', color: 'protein' },
+  { name: 'foods', label: 'Foods used', icon: 'nutrition', color: 'protein' },
   { name: 'savedMeals', label: 'Saved meals', icon: 'bookmark', color: 'carbs' },
 ];
 

@@ -63,7 +63,7 @@ export function ProgressScreen(): ReactNode {
       <ListCard>
         <ListRow
           leading={<IconTile icon="download-outline" size={40} />}
-          title="Import weight history"
+          title="Import weights"
           subtitle="From another app or a spreadsheet"
           hasChevron
           onPress={() => navigation.navigate('WeightImport')}

@@ -36,8 +36,8 @@ export function WeeklyAverageStats({ summaries }: { summaries: readonly DaySumma
         />
       </StatRow>
       <Text variant="caption" color="onSurfaceVariant">
-        {`Over ${pluralize('day', average.dayCount, true)}`}
-        {average.isTodayExcluded && ', not counting today'}
+        {`Averaged over ${pluralize('day', average.dayCount, true)}`}
+        {average.isTodayExcluded && ', before today'}
       </Text>
     </View>
   );
