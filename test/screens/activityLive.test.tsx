@@ -96,6 +96,14 @@ test('recording continues on the tabs, and the bar leads back', async () => {
   expect(screen.getByLabelText('Distance: 0.50 km')).toBeOnTheScreen();
 });
 
+test('a relaunch within a minute says that the time kept running', async () => {
+  const services = await startWalk(await createTrackingServices());
+
+  await relaunchAfterKill(services, 5000);
+
+  expect(screen.getByText('Oatmile closed, but your time kept running.')).toBeOnTheScreen();
+});
+
 test('resuming after a kill excludes the time and distance of the gap', async () => {
   const services = await startWalk(await createTrackingServices());
   await walkEast(services);

@@ -55,6 +55,17 @@ test('confirming Discard deletes the walk and returns to the tab', async () => {
   expect(screen.getByText('No runs or walks yet')).toBeOnTheScreen();
 });
 
+test('saving after midnight names the day that gets the kcal', async () => {
+  const services = await createTrackingServices();
+  services.clock.setTime('2027-01-09T23:58');
+  await walkEast(await startWalk(services));
+  await pressButton('Finish');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Nice walk! 25 kcal added to yesterday.')).toBeOnTheScreen();
+});
+
 test('a failed save keeps the summary open', async () => {
   const { database } = await finishWalk();
   jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));

@@ -96,7 +96,7 @@ describe('Water tab', () => {
     await fillField('Daily goal', '500');
     await pressButton('Save goal');
 
-    expect(screen.getByText('Goal reached · 300 ml over')).toBeOnTheScreen();
+    expect(screen.getByText('Goal reached · 300 ml extra')).toBeOnTheScreen();
   });
 
   test('only the log that reaches the goal plays the success haptic', async () => {

@@ -23,7 +23,11 @@ export function LiveNotice({
         tone="success"
         icon="shield-checkmark"
         title={`Resume or finish your ${type}?`}
-        message="Oatmile closed. Your route is safe."
+        message={
+          state === 'recording'
+            ? 'Oatmile closed, but your time kept running.'
+            : 'Oatmile closed. Your route is safe.'
+        }
       />
     );
   }

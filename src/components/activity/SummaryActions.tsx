@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatInlineDate } from '../../domain/diary/diaryText';
 import { canSaveActivity, type Activity } from '../../domain/tracking/activity';
 import { useSaveActivity } from '../../hooks/activities';
 import { useStartTracking } from '../../hooks/trackingNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRemoveActivity } from '../../hooks/useRemoveActivity';
 import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
 import { useStackNavigation } from '../../navigation/stack';
 import { showToast } from '../../stores/toastStore';
 import { SPACING } from '../../theme/metrics';
@@ -13,9 +15,10 @@ import { Button } from '../ui/Button';
 
 /** The footer of a finished activity. Resume undoes a Finish that came too early. */
 export function SummaryActions({ activity }: { activity: Activity }): ReactNode {
-  const { id, type, kcal } = activity;
+  const { id, type, date, kcal } = activity;
   const { haptics } = useServices();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const today = useToday();
   const navigation = useStackNavigation();
   const saveActivity = useSaveActivity();
   const removeActivity = useRemoveActivity();
@@ -25,7 +28,10 @@ export function SummaryActions({ activity }: { activity: Activity }): ReactNode 
   async function handleSave(): Promise<void> {
     if (!(await saveActivity(id)).isSuccess) return;
     haptics.playEffect('success');
-    showToast({ message: `Nice ${type}! ${formatNumber(kcal)} kcal added.` });
+    const dateSuffix = date === today ? '' : ` to ${formatInlineDate(date, today, formatter)}`;
+    showToast({
+      message: `Nice ${type}! ${formatter.formatNumber(kcal)} kcal added${dateSuffix}.`,
+    });
     navigation.popTo('Tabs', { screen: 'Activity' });
   }
 

@@ -4,10 +4,12 @@ import type { LocalDate } from '../../domain/dates/localDate';
 import { calculateFraction } from '../../domain/numbers/arithmetic';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ColorName } from '../../theme/colors';
+import { useColors } from '../../theme/useTheme';
 import { Text } from '../ui/Text';
 import { ChartBar } from './ChartBar';
 
 const MAX_BAR_HEIGHT = 88;
+const BAR_RADIUS = 10;
 const MUTED_OPACITY = 0.32;
 /** Seven columns leave no room for larger labels; the spoken summary has the same values. */
 const MAX_LABEL_SCALE = 1.2;
@@ -26,6 +28,8 @@ interface DayBarChartProps {
   title: string;
   color: ColorName;
   bars: readonly DayBar[];
+  /** Drawn as a track behind each bar, which the bar fills at this value. */
+  goalValue?: number;
 }
 
 function BarLabel({ text }: { text: string }): ReactNode {
@@ -42,10 +46,15 @@ function BarLabel({ text }: { text: string }): ReactNode {
   );
 }
 
-/** One labelled bar for each day of a week, scaled to the largest value. */
-export function DayBarChart({ title, color, bars }: DayBarChartProps): ReactNode {
+/** One labelled bar for each day of a week, scaled to the largest value or `goalValue`. */
+export function DayBarChart({ title, color, bars, goalValue = 0 }: DayBarChartProps): ReactNode {
   const { formatDate } = useFormatter();
-  const maxValue = Math.max(...bars.map((bar) => bar.value));
+  const colors = useColors();
+  const maxValue = Math.max(goalValue, ...bars.map((bar) => bar.value));
+  const trackStyle = {
+    minHeight: MAX_BAR_HEIGHT * calculateFraction(goalValue, maxValue),
+    backgroundColor: colors.surfaceVariant,
+  };
   const spokenDays = bars.map((bar) => `${formatDate(bar.date, 'weekday')} ${bar.spokenValue}`);
   return (
     <View
@@ -57,12 +66,12 @@ export function DayBarChart({ title, color, bars }: DayBarChartProps): ReactNode
       {bars.map(({ date, value, label, isHighlighted }) => (
         <View key={date} style={styles.column}>
           <BarLabel text={label} />
-          <View style={styles.bar}>
+          <View style={[styles.track, goalValue > 0 && trackStyle]}>
             <ChartBar
               height={MAX_BAR_HEIGHT * calculateFraction(value, maxValue)}
               color={value > 0 ? color : 'onSurfaceVariant'}
               opacity={isHighlighted ? 1 : MUTED_OPACITY}
-              borderRadius={10}
+              borderRadius={BAR_RADIUS}
             />
           </View>
           <BarLabel text={formatDate(date, 'weekday')} />
@@ -75,5 +84,10 @@ export function DayBarChart({ title, color, bars }: DayBarChartProps): ReactNode
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -4 },
   column: { flex: 1, gap: 5 },
-  bar: { paddingHorizontal: 4 },
+  track: {
+    justifyContent: 'flex-end',
+    marginHorizontal: 4,
+    borderRadius: BAR_RADIUS,
+    overflow: 'hidden',
+  },
 });

@@ -51,7 +51,7 @@ export function StepWeekSummary({ week, isLive }: StepWeekSummaryProps): ReactNo
           <AnimatedFigure
             variant="display"
             value={week.endRecord.steps}
-            unit={isLive ? undefined : `${pluralize('step', week.endRecord.steps)} today`}
+            unit={isLive ? undefined : `${pluralize('step', week.endRecord.steps)}\u00A0today`}
           />
         ) : (
           <Text variant="figure">No step count yet</Text>

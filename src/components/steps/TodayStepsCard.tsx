@@ -68,16 +68,17 @@ export function TodayStepsCard({ date }: { date: LocalDate }): ReactNode {
   }
 
   const title = (record?.source ?? status?.access) === 'live' ? LIVE_STEPS_TITLE : 'Steps';
+  const emptyText = date > today ? 'nothing yet' : 'no count';
   return (
     <CardButton
       title={title}
-      accessibilityLabel={`${title}: ${record ? formatNumber(record.steps) : 'no count'}`}
+      accessibilityLabel={`${title}: ${record ? formatNumber(record.steps) : emptyText}`}
       onPress={openActivityTab}
     >
       {record ? (
         <AnimatedFigure value={record.steps} />
       ) : (
-        <Figure value="–" unit={week && 'no count'} />
+        <Figure value="–" unit={week && emptyText} />
       )}
       {week && <StepSparkline week={week} />}
     </CardButton>

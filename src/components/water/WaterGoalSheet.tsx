@@ -8,7 +8,7 @@ import { VolumeSheet } from './VolumeSheet';
 const GOAL_PRESETS = { metric: [1500, 2000, 2500, 3000], imperial: [48, 64, 80, 96] };
 
 export function WaterGoalSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { waterGoalMl, currentWeightKg } = useProfile();
+  const { waterGoalMl, currentWeightKg, unit } = useProfile();
   const { volume } = useDisplayUnits();
   const formatVolume = useVolumeFormatter();
   const updateProfile = useUpdateProfile();
@@ -17,7 +17,7 @@ export function WaterGoalSheet({ onClose }: { onClose: () => void }): ReactNode 
       title="Water goal"
       fieldLabel="Daily goal"
       submitLabel="Save goal"
-      hint={`For your weight, about ${formatVolume(calculateDefaultWaterGoalMl(currentWeightKg))} a day is a good start.`}
+      hint={`For your weight, about ${formatVolume(calculateDefaultWaterGoalMl(currentWeightKg, unit))} a day is a good start.`}
       fieldSchema={createWaterGoalFieldSchema(volume, waterGoalMl)}
       initialMl={waterGoalMl}
       presets={GOAL_PRESETS}

@@ -62,7 +62,7 @@ export function WaterProgressCard({ date, totalMl }: WaterProgressCardProps): Re
           <View style={styles.row}>
             <Icon name="checkmark-circle" size={18} color="success" />
             <Text variant="bodyStrong" color="success" style={styles.text}>
-              Goal reached{remainingMl < 0 && ` · ${formatVolume(-remainingMl)} over`}
+              Goal reached{remainingMl < 0 && ` · ${formatVolume(-remainingMl)} extra`}
             </Text>
           </View>
         )}

@@ -72,9 +72,14 @@ export function WaterWeekCard(): ReactNode {
             />
             <Card style={styles.card}>
               <Text variant="caption" color="onSurfaceVariant">
-                Daily totals in {chartUnit.symbol}
+                Daily totals in {chartUnit.symbol}, against your goal
               </Text>
-              <DayBarChart title="Water" color="water" bars={bars} />
+              <DayBarChart
+                title="Water"
+                color="water"
+                bars={bars}
+                goalValue={profile.waterGoalMl}
+              />
             </Card>
           </>
         );
