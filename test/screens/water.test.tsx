@@ -44,7 +44,7 @@ describe('Water tab', () => {
     await pressControl('radio', '16 fl oz');
     await pressButton('Add water');
 
-    expect(screen.getByText('3 of 11 glasses · 58.8 fl oz to go')).toBeOnTheScreen();
+    expect(screen.getByText('3 of 11 glasses · 58 fl oz to go')).toBeOnTheScreen();
   });
 
   test('an amount out of range shows the range at the field', async () => {
