@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useRecordingLifecycle } from '../hooks/useRecordingLifecycle';
 import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
+import { useSelectedDateExpiry } from '../hooks/useSelectedDate';
 import { useStepLifecycle } from '../hooks/useStepLifecycle';
 import { useYearlyTargetRefresh } from '../hooks/useYearlyTargetRefresh';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
@@ -15,6 +16,7 @@ import type { TabParams } from './routeParams';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useSelectedDateExpiry();
   useYearlyTargetRefresh();
   useReminderLifecycle();
   useStepLifecycle();

@@ -5,6 +5,8 @@ interface DateSelection {
   date: LocalDate;
   /** The day on which the user made the selection. It expires with that day. */
   selectedOn: LocalDate;
+  /** Epoch milliseconds. */
+  selectedAt: number;
 }
 
 export const useSelectedDateStore = createStore<{ selection: DateSelection | null }>({
