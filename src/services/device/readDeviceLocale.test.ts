@@ -30,7 +30,14 @@ test.each([
   expect(readDeviceLocale().firstWeekday).toBe(expectedWeekday);
 });
 
-test('settings that are null in the US default to imperial units and a Sunday week', () => {
-  mockDeviceSettings({ measurementSystem: null, regionCode: 'US' }, { firstWeekday: null });
-  expect(readDeviceLocale()).toMatchObject({ unitSystem: 'imperial', firstWeekday: 0 });
+test('settings that are null in the US take the US defaults', () => {
+  mockDeviceSettings(
+    { measurementSystem: null, regionCode: 'US' },
+    { firstWeekday: null, uses24hourClock: null },
+  );
+  expect(readDeviceLocale()).toMatchObject({
+    unitSystem: 'imperial',
+    firstWeekday: 0,
+    uses24HourClock: false,
+  });
 });

@@ -1,9 +1,17 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import type { DeviceLocale } from '../../domain/locale/deviceLocale';
 
-/** Replace a measurement system or first weekday that the system reports as null. */
-const US_DEFAULTS = { measurementSystem: 'us', firstWeekday: Weekday.SUNDAY };
-const INTERNATIONAL_DEFAULTS = { measurementSystem: 'metric', firstWeekday: Weekday.MONDAY };
+/** Defaults for the settings that the system reports as null. */
+const US_DEFAULTS = {
+  measurementSystem: 'us',
+  firstWeekday: Weekday.SUNDAY,
+  uses24hourClock: false,
+};
+const INTERNATIONAL_DEFAULTS = {
+  measurementSystem: 'metric',
+  firstWeekday: Weekday.MONDAY,
+  uses24hourClock: true,
+};
 
 export function readDeviceLocale(): DeviceLocale {
   const [locale] = getLocales();
@@ -15,7 +23,7 @@ export function readDeviceLocale(): DeviceLocale {
     // The `uk` system maps to metric: UK food labels use g and ml, and fl oz here is the US unit.
     unitSystem: measurementSystem === 'us' ? 'imperial' : 'metric',
     firstWeekday: (calendar.firstWeekday ?? defaults.firstWeekday) - Weekday.SUNDAY,
-    uses24HourClock: calendar.uses24hourClock ?? true,
+    uses24HourClock: calendar.uses24hourClock ?? defaults.uses24hourClock,
     decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
     groupingSeparator: locale.digitGroupingSeparator ?? '',
   };
