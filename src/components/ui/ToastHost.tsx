@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutStore } from '../../stores/layoutStore';
 import { useOverlayStore } from '../../stores/overlayStore';
 import { hideToast, useToastStore } from '../../stores/toastStore';
-import { RADII, SHADOWS, SPACING, TRANSITION_MS } from '../../theme/metrics';
+import { SHADOWS, SPACING, TRANSITION_MS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -71,11 +71,13 @@ const useStyles = createThemedStyles((colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: '100%',
     minHeight: TOAST_HEIGHT,
-    borderRadius: RADII.button,
+    borderRadius: TOAST_HEIGHT / 2,
     backgroundColor: colors.primary,
     boxShadow: SHADOWS.floating,
   },
-  message: { flex: 1, marginHorizontal: 18, marginVertical: 10 },
+  message: { flexShrink: 1, marginHorizontal: 18, marginVertical: 10 },
   undo: { minHeight: TOAST_HEIGHT, justifyContent: 'center', paddingHorizontal: 18 },
 }));
