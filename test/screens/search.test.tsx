@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { IMPORT_NOTICE_DELAY_MS } from '../../src/components/search/CatalogImportNotice';
 import { captureConsole } from '../captureConsole';
 import type { TestServices } from '../createTestServices';
 import { advanceTimers, flushUpdates, pressButton, pressControl } from '../renderApp';
-import { listLoggedFoods, listResultLabels, renderFoodSearch, typeQuery } from '../searchSteps';
+import {
+  createSearchServices,
+  listLoggedFoods,
+  listResultLabels,
+  renderFoodSearch,
+  typeQuery,
+} from '../searchSteps';
 
 const SLOW_SEARCH_MS = 2000;
 
@@ -143,6 +150,16 @@ test('a row of the previous query cannot be logged', async () => {
   await pressButton('Add Egg');
 
   expect(await listLoggedFoods(services)).toEqual([]);
+});
+
+test('a long catalog import is explained', async () => {
+  const services = await createSearchServices();
+  services.foodSource.waitUntilReady = () => new Promise(() => {});
+  await renderFoodSearch(services);
+
+  await advanceTimers(IMPORT_NOTICE_DELAY_MS);
+
+  expect(screen.getByText('Getting the food list ready')).toBeOnTheScreen();
 });
 
 test('the failure banner repeats the search', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { RADII } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Icon } from '../ui/Icon';
@@ -9,6 +10,7 @@ import { EmojiTile } from '../ui/Tile';
 
 /** Matches `155 kcal` and `13 g protein`, which must not break across lines. */
 const FIGURE_UNIT_PATTERN = / (kcal|g protein)/g;
+const NARROW_TILE_SIZE = 34;
 
 export interface ResultRowProps {
   emoji: string;
@@ -28,6 +30,7 @@ export interface ResultRowProps {
 export function ResultRow(props: ResultRowProps): ReactNode {
   const { name, description, detail, isIncomplete, addedCount = 0 } = props;
   const styles = useStyles();
+  const widthClass = useWidthClass();
   const labelParts = [name, description, detail, addedCount > 0 && `${addedCount} added`];
   return (
     <View testID={props.testID} style={styles.row}>
@@ -39,6 +42,7 @@ export function ResultRow(props: ResultRowProps): ReactNode {
         <View>
           <EmojiTile
             emoji={props.emoji}
+            size={widthClass === 'narrow' ? NARROW_TILE_SIZE : undefined}
             background={addedCount > 0 ? 'successContainer' : 'surfaceVariant'}
           />
           {addedCount > 0 && (
@@ -64,7 +68,10 @@ export function ResultRow(props: ResultRowProps): ReactNode {
               </Text>
             ) : null}
           </View>
-          <Text variant="caption" color={isIncomplete ? 'warning' : 'onSurfaceVariant'}>
+          <Text
+            variant={widthClass === 'regular' ? 'caption' : 'footnote'}
+            color={isIncomplete ? 'warning' : 'onSurfaceVariant'}
+          >
             {detail.replace(FIGURE_UNIT_PATTERN, (unit) => unit.replaceAll(' ', '\u00a0'))}
           </Text>
         </View>

@@ -28,7 +28,7 @@ export function SearchNotices({ data, onRetry, onCreateFood }: SearchNoticesProp
         <Banner
           icon="restaurant-outline"
           title="Now type the food"
-          message="For example “2 cups of rice” or “150 g chicken”."
+          message="For example “2 cups of rice” or “150g chicken”."
         />
       )}
       {data.notice === 'noMatch' && hasSimilarFoods && (

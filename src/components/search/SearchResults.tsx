@@ -7,6 +7,7 @@ import { SPACING } from '../../theme/metrics';
 import { Banner } from '../ui/Banner';
 import { QueryView } from '../ui/QueryView';
 import { Text } from '../ui/Text';
+import { CatalogImportNotice } from './CatalogImportNotice';
 import { FoodResultList } from './FoodResultList';
 import { QuickAddCard } from './QuickAddCard';
 import { ReviewCard } from './ReviewCard';
@@ -42,6 +43,7 @@ export function SearchResults({ query, review, log }: SearchResultsProps): React
           message="“2 eggs, 1 slice toast and a banana”"
         />
       )}
+      {query.isPending && <CatalogImportNotice />}
       <QueryView query={query} skeletonHeight={SKELETON_HEIGHT}>
         {(data) => (
           <>
