@@ -99,6 +99,7 @@ test.each([
   ['large coffee', 'Black coffee: 1 large cup'],
   ['grande latte', 'Latte: 473 ml'],
   ['2 pints of lager', 'Beer: 2 pints, UK'],
+  ['2 fish and chips', 'Fish and chips: 2 servings'],
   ['pint of coke', 'Cola: 568 ml'],
   ['3 pieces of chocolate', 'Milk chocolate: 3 squares'],
   ['2 chocolates', 'Chocolate truffle: 2 truffles'],
@@ -178,6 +179,8 @@ test.each([
   ['toast, bananna, cof', ['Toast: 1 slice', 'Banana: 1 medium banana', 'Black coffee: 1 mug']],
   ['1 egg, 100g rice, broccoli', ['Egg: 1 large egg', 'White rice: 100 g', 'Broccoli: 1 serving']],
   ['mac and cheese and broccoli', ['Macaroni cheese: 1 bowl', 'Broccoli: 1 serving']],
+  ['crisps, apple', ['Crisps: 1 bag', 'Apple: 1 medium apple']],
+  ['toast, egg, fried', ['Toast: 1 slice', 'Fried egg: 1 large egg']],
   ['burger and fries', ['Hamburger: 1 burger', 'French fries: 1 medium serving']],
   ['tea 2 sugars', ['Tea with milk: 1 mug', 'Sugar: 2 teaspoons']],
   ['americano with oat milk', ['Americano: 1 medium cup', 'Oat milk: 1 splash']],
@@ -193,6 +196,7 @@ test.each([
   '2 ham and egg sandwiches',
   'salt and pepper chicken',
   'soup, tomato',
+  'cheese, cheddar',
   'chicken breast, grilled',
 ])('"%s" is one food', async (text) => {
   expect((await searchFoods(services, text)).reviewItems).toBeUndefined();

@@ -16,6 +16,8 @@ const PART_NOUNS = new Set(
 /** A higher count is of small pieces ("8 sushi"), or a weight without its unit ("150 rice"). */
 const MAX_LARGE_PORTION_COUNT = 4;
 const MAX_SMALL_PORTION_GRAMS = 30;
+/** Matches the end of "Fish and chips", which does not make the name a plural. */
+const ACCOMPANIMENT_PATTERN = / (?:and|with) .*/;
 
 /** Whether the portion is one whole item of the food, such as "large egg" of "Boiled egg". */
 function isItemOption({ noun }: PortionOption, { names }: FoodMatch): boolean {
@@ -36,7 +38,8 @@ function canCountOption(option: PortionOption, match: FoodMatch, count: number):
   if (isNamedByQuery || food.baseUnit === 'ml') return true;
   if (count < 1 && !isWholeOption(option, match)) return false;
   if (BULK_NOUNS.has(option.noun)) {
-    return count <= MAX_LARGE_PORTION_COUNT && pluralize.isSingular(food.name);
+    const subject = food.name.replace(ACCOMPANIMENT_PATTERN, '');
+    return count <= MAX_LARGE_PORTION_COUNT && pluralize.isSingular(subject);
   }
   const itemGrams = option.portion.amount / option.itemsPerPortion;
   return count <= MAX_LARGE_PORTION_COUNT || itemGrams <= MAX_SMALL_PORTION_GRAMS;

@@ -1,3 +1,4 @@
+import { isCatalogDish } from '../food/catalogFood';
 import { findBestResult, type MatchResult } from './foodResult';
 import type { PhraseResults } from './searchOutcome';
 import { containsTerms, startsWithTerms } from './searchTerm';
@@ -28,22 +29,30 @@ export function listSplits(text: string): ListSplit[] {
   return [...splits, { firstText: text, remainingText: '' }].slice(0, MAX_PARTS_PER_NAME).reverse();
 }
 
-/** Whether `foodText` has all the words of a name of the food, in any order. */
-function matchesWholeName({ names, terms }: MatchResult, foodText: string): boolean {
-  return names.some(({ tokens }) => {
-    const hasSameWords = tokens.length === terms.length && containsTerms(tokens, terms);
-    // "soup, tomato" is an inverted name, but "eggs, toast" is a list and not Eggs on toast.
-    return hasSameWords && !(foodText.includes(',') && startsWithTerms(tokens, terms));
-  });
+/** Whether the terms are all the words of a name of the food, in any order. */
+function hasSameWords({ names, terms }: MatchResult): boolean {
+  return names.some(({ tokens }) => tokens.length === terms.length && containsTerms(tokens, terms));
 }
 
-/** As `matchesWholeName`, and also for a name that is not fully typed. */
+/** "soup, tomato" is Tomato soup, but "eggs, toast" is a list and not Eggs on toast. */
+function isInvertedName(result: MatchResult): boolean {
+  const lastToken = result.names[0]?.tokens.at(-1) ?? '';
+  return hasSameWords(result) && startsWithTerms([lastToken], result.terms.slice(0, 1));
+}
+
+/** In a list, "egg, fried" is one food, but "bagel, smoked salmon" is two and not a dish. */
+function matchesWholeName(result: MatchResult, foodText: string): boolean {
+  if (!foodText.includes(',')) return hasSameWords(result);
+  return isInvertedName(result) && !isCatalogDish(result.food);
+}
+
+/** As `matchesWholeName`, and also for an inverted dish and a name that is not fully typed. */
 function matchesName(result: MatchResult, foodText: string): boolean {
   const { food, names, terms } = result;
-  if (food.source === 'user' || matchesWholeName(result, foodText)) return true;
+  if (food.source === 'user') return true;
   return foodText.includes(',')
-    ? food.name.toLowerCase().startsWith(foodText.toLowerCase())
-    : names.some(({ tokens }) => startsWithTerms(tokens, terms));
+    ? isInvertedName(result) || food.name.toLowerCase().startsWith(foodText.toLowerCase())
+    : hasSameWords(result) || names.some(({ tokens }) => startsWithTerms(tokens, terms));
 }
 
 function hasLoggableResult(
@@ -66,6 +75,9 @@ export function isWholeFoodName(item: PhraseResults): boolean {
 
 /** Whether `parts` are a better interpretation of a text than `whole`, which names no one food. */
 export function isFoodList(whole: PhraseResults, parts: readonly PhraseResults[]): boolean {
+  // Both parts of "cheese, cheddar" are Cheddar.
+  const foodIds = new Set(parts.map(({ results }) => findBestResult(results)?.food.id));
+  if (foodIds.size === 1) return false;
   return whole.isApproximate ? parts.filter(isOneFood).length >= 2 : parts.every(isWholeFoodName);
 }
 
