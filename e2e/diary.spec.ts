@@ -33,6 +33,18 @@ test('a swipe deletes an entry, and Undo restores it at its index', async ({ pag
   await expect(rows.first()).toBeInViewport({ ratio: 1 });
 });
 
+test('a meal card shrinks by the height of a deleted row', async ({ page }) => {
+  const card = page.getByTestId('meal-section-breakfast');
+  const [firstBox, secondBox] = await Promise.all(
+    [0, 1].map((index) => getEntryRows(page, 'breakfast').nth(index).boundingBox()),
+  );
+  const expectedHeight = (await card.boundingBox())!.height - (secondBox!.y - firstBox!.y);
+
+  await swipeLeft(getEntryRows(page, 'breakfast').first());
+
+  await expect(card).toHaveJSProperty('offsetHeight', expectedHeight);
+});
+
 test('a swipe to the right on the week strip opens the previous week', async ({ page }) => {
   const endTouch = await startTouchDrag(page.getByRole('radiogroup', { name: 'Day' }), {
     x: 130,

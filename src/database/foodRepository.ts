@@ -67,6 +67,18 @@ export async function upsertFood(transaction: SqlExecutor, food: Food): Promise<
   await insertRows(transaction, 'portion', PORTION_COLUMNS, portionRows);
 }
 
+/** `lastUsedAt` is in epoch milliseconds. The ids of deleted foods are ignored. */
+export async function updateFoodsLastUsedAt(
+  executor: SqlExecutor,
+  foodIds: readonly string[],
+  lastUsedAt: number,
+): Promise<void> {
+  await executor.runStatement(
+    'UPDATE food SET lastUsedAt = ? WHERE id IN (SELECT value FROM json_each(?))',
+    [lastUsedAt, JSON.stringify(foodIds)],
+  );
+}
+
 /** Also deletes the portions of the food. Diary entries keep their snapshots. */
 export async function deleteFood(executor: SqlExecutor, foodId: string): Promise<void> {
   await executor.runStatement('DELETE FROM food WHERE id = ?', [foodId]);

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   deleteSavedMeal,
-  insertSavedMeals,
   selectSavedMeals,
   updateSavedMealName,
 } from '../database/savedMealRepository';
 import type { SavedMeal } from '../domain/diary/savedMeal';
+import { saveMeal } from '../usecases/diary/saveMeal';
 import { useServices } from './useServices';
 import { useWrite, type Write } from './useWrite';
 
@@ -16,11 +16,7 @@ export function useSavedMeals(): UseQueryResult<SavedMeal[]> {
 
 /** Stores a new saved meal, or restores a deleted one under its id. */
 export function useInsertSavedMeal(): Write<SavedMeal> {
-  return useWrite(
-    ({ database }, savedMeal) =>
-      database.runTransaction((transaction) => insertSavedMeals(transaction, [savedMeal])),
-    ['savedMeals'],
-  );
+  return useWrite(saveMeal, ['savedMeals']);
 }
 
 export function useRenameSavedMeal(): Write<Pick<SavedMeal, 'id' | 'name'>> {

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { insertActivities } from '../../src/database/activityRepository';
 import { selectDiaryEntries } from '../../src/database/diaryRepository';
+import { createActivity } from '../../src/domain/tracking/activity';
 import { captureConsole } from '../captureConsole';
-import { TEST_DATE } from '../createStorageServices';
+import { seedProfile, TEST_DATE } from '../createStorageServices';
+import { createTestServices } from '../createTestServices';
 import { deleteEntryRow, getMealSection, listEntryNames, renderDiary } from '../diarySteps';
-import { pressButton, pressControl } from '../renderApp';
+import { pressButton, pressControl, renderApp } from '../renderApp';
 import { createEntry, SOUP } from '../sampleEntries';
 
 const PLANNED_SOUP = { ...SOUP, meal: 'dinner', status: 'planned' } as const;
@@ -21,6 +24,17 @@ test('a day with planned entries shows its projected kcal and protein', async ()
   expect(screen.getByLabelText('Left after plan: 1,192 kcal')).toBeOnTheScreen();
   expect(screen.getByLabelText('Calories with plan: 455 of 1,647 kcal')).toBeOnTheScreen();
   expect(screen.getByLabelText('Protein with plan: 33 of 112 g')).toBeOnTheScreen();
+});
+
+test('the summary states what exercise adds to the target', async () => {
+  const services = await seedProfile(createTestServices());
+  const run = createActivity('run', 'run', services.clock.getTime());
+  await insertActivities(services.database, [{ ...run, state: 'saved', kcal: 214 }]);
+  await renderApp(services);
+
+  await pressControl('tab', 'Diary');
+
+  expect(screen.getByText('Exercise adds 214 kcal to your 1,647 target')).toBeOnTheScreen();
 });
 
 test('marking a meal eaten leaves the other meals planned', async () => {

@@ -22,6 +22,15 @@ test('a day over its target shows the excess', async () => {
   expect(screen.getByLabelText('120 kcal over')).toBeOnTheScreen();
 });
 
+test('the week strip states the calories of a day over its target', async () => {
+  await renderToday([createEntry({ ...SOUP, kcal: 2044, date: '2027-01-08' })]);
+
+  expect(screen.getByRole('radio', { name: /^Friday/ })).toHaveProp(
+    'accessibilityHint',
+    '2,044 of 1,647 kcal eaten',
+  );
+});
+
 test('each macro card compares the eaten grams with its target', async () => {
   await renderToday([createEntry({ ...SOUP, proteinG: 120, carbG: 100, fatG: 60 })]);
 

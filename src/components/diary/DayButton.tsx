@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '../../domain/dates/localDate';
-import { calculateDayProgress, type DaySummary } from '../../domain/nutrition/daySummary';
+import { formatCalorieProgress } from '../../domain/diary/diaryText';
+import type { DaySummary } from '../../domain/nutrition/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useServices } from '../../hooks/useServices';
@@ -9,12 +10,11 @@ import { useToday } from '../../hooks/useToday';
 import { RADII, SHADOWS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { PressableScale } from '../ui/PressableScale';
-import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
+import { BudgetRing } from './BudgetRing';
 
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.2;
-const EMPTY_PROGRESS = { fraction: 0, projectedFraction: 0 };
 const WEEK_ACTIONS = [
   { name: 'previousWeek', label: 'Previous week' },
   { name: 'nextWeek', label: 'Next week' },
@@ -30,11 +30,10 @@ interface DayButtonProps {
 export const DayButton = memo(function DayButton({ date, summary }: DayButtonProps) {
   const styles = useStyles();
   const { haptics } = useServices();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const [selectedDate, selectDate] = useSelectedDate();
   const isSelected = date === selectedDate;
   const isToday = date === useToday();
-  const progress = summary ? calculateDayProgress(summary, 'kcal') : EMPTY_PROGRESS;
 
   function handleWeekAction({ nativeEvent }: AccessibilityActionEvent): void {
     selectDate(
@@ -46,8 +45,8 @@ export const DayButton = memo(function DayButton({ date, summary }: DayButtonPro
     <PressableScale
       role="radio"
       aria-checked={isSelected}
-      aria-label={formatDate(date, 'full')}
-      accessibilityHint={`${Math.round(progress.fraction * 100)}% of calories eaten`}
+      aria-label={formatter.formatDate(date, 'full')}
+      accessibilityHint={summary && formatCalorieProgress(summary, formatter)}
       accessibilityActions={WEEK_ACTIONS}
       onAccessibilityAction={handleWeekAction}
       onPress={() => {
@@ -61,13 +60,13 @@ export const DayButton = memo(function DayButton({ date, summary }: DayButtonPro
         color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {formatDate(date, 'weekday')}
+        {formatter.formatDate(date, 'weekday')}
       </Text>
-      <ProgressRing {...progress} size={36} strokeWidth={3} hasDottedTrack>
+      <BudgetRing summary={summary} size={36} strokeWidth={3} hasDottedTrack>
         <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {Number(date.slice(8))}
         </Text>
-      </ProgressRing>
+      </BudgetRing>
     </PressableScale>
   );
 });

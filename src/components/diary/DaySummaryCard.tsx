@@ -7,12 +7,13 @@ import {
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { Stat, StatRow } from '../ui/Stat';
+import { Text } from '../ui/Text';
 import { AnimatedHeightCard } from './AnimatedHeightCard';
 import { DayProjection } from './DayProjection';
 
 export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactNode {
   const { formatNumber } = useFormatter();
-  const { eaten, planned, targets } = summary;
+  const { eaten, planned, targets, exerciseKcal } = summary;
   const hasPlan = planned.kcal > 0;
   const remainingKcal = calculateProjectedRemainingKcal(summary);
   const isOverBudget = remainingKcal < 0;
@@ -38,6 +39,12 @@ export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactNode 
         />
       </StatRow>
       {hasPlan && <DayProjection summary={summary} />}
+      {exerciseKcal > 0 && (
+        <Text variant="footnote" color="onSurfaceVariant">
+          Exercise adds {formatNumber(exerciseKcal)} kcal to your {formatNumber(targets.kcal)}{' '}
+          target
+        </Text>
+      )}
     </AnimatedHeightCard>
   );
 }

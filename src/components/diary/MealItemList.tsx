@@ -18,10 +18,14 @@ function MealItem({ item }: { item: FoodSnapshot }): ReactNode {
       style={styles.item}
     >
       <EmojiTile emoji={item.emoji} size={32} />
-      <Text variant="captionStrong" style={styles.name}>
-        {item.foodName}
-        <Text variant="caption" color="onSurfaceVariant">{` · ${portionText}`}</Text>
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="captionStrong" style={styles.text}>
+          {item.foodName}
+        </Text>
+        <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
+          {portionText}
+        </Text>
+      </View>
       <Text variant="caption" color="onSurfaceVariant">
         {kcalText}
       </Text>
@@ -43,5 +47,6 @@ export function MealItemList({ items }: { items: readonly FoodSnapshot[] }): Rea
 const styles = StyleSheet.create({
   list: { gap: 8 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  text: { flexShrink: 1 },
 });

@@ -3,13 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  addDays,
-  DAYS_PER_WEEK,
-  getWeekStart,
-  listDates,
-  type LocalDate,
-} from '../../domain/dates/localDate';
+import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from '../../domain/dates/localDate';
 import { useWeekSummaries } from '../../hooks/daySummaries';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useServices } from '../../hooks/useServices';

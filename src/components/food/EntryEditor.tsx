@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { getDefaultStatus, type DiaryEntry, type MealSlot } from '../../domain/diary/diaryEntry';
-import { projectDaySummary } from '../../domain/food/dayProjection';
-import { isSameSchedule, type EntrySchedule } from '../../domain/food/entrySchedule';
+import { projectDaySummary } from '../../domain/diary/dayProjection';
+import { isSameSchedule, type EntrySchedule } from '../../domain/diary/entrySchedule';
 import type { Nutrients } from '../../domain/nutrition/nutrients';
 import { useDaySummary } from '../../hooks/daySummaries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

@@ -1,23 +1,28 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { scaleNutrient } from '../../domain/food/densityFields';
 import { baseUnitSchema } from '../../domain/food/food';
 import { parseReferenceAmount, type FoodFormValues } from '../../domain/food/foodForm';
 import { parseDecimal } from '../../domain/numbers/numberField';
 import { useFormatter } from '../../hooks/useFormatter';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { ChipGroup } from '../ui/ChipGroup';
 import { NumberField } from '../ui/FormField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { NutrientFields } from './NutrientFields';
 
 const UNIT_OPTIONS = baseUnitSchema.options.map((value) => ({ value, label: value }));
+/** Both chip groups need a width: without one, Yoga gives each of them a whole line. */
+const MIN_BASIS_CHIPS_WIDTH = 170;
+const UNIT_CHIPS_WIDTH = 2 * MIN_TOUCH_SIZE + 8;
 
 /** The nutrient values of the enclosing food form, per 100 or per serving. */
 export function FoodNutritionFields(): ReactNode {
   const { formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { control, setValue, trigger } = useFormContext<FoodFormValues>();
-  const { isSubmitted } = useFormState({ control });
+  const { isSubmitted, dirtyFields } = useFormState({ control });
   const [baseUnit, basis, servingAmount, { kcal: kcalText, proteinG, carbG, fatG }] = useWatch({
     control,
     name: ['baseUnit', 'basis', 'servingAmount', 'nutrients'],
@@ -39,7 +44,7 @@ export function FoodNutritionFields(): ReactNode {
     <>
       <SectionHeader title="Nutrition" detail={conversionText} />
       <View style={styles.options}>
-        <View style={styles.basis}>
+        <View style={[styles.basis, { flexBasis: MIN_BASIS_CHIPS_WIDTH * fontScale }]}>
           <ChipGroup
             accessibilityLabel="Values are"
             options={[
@@ -50,12 +55,14 @@ export function FoodNutritionFields(): ReactNode {
             onChange={(value) => setValue('basis', value, { shouldDirty: true })}
           />
         </View>
-        <ChipGroup
-          accessibilityLabel="Measured in"
-          options={UNIT_OPTIONS}
-          value={baseUnit}
-          onChange={(value) => setValue('baseUnit', value, { shouldDirty: true })}
-        />
+        <View style={styles.unit}>
+          <ChipGroup
+            accessibilityLabel="Measured in"
+            options={UNIT_OPTIONS}
+            value={baseUnit}
+            onChange={(value) => setValue('baseUnit', value, { shouldDirty: true })}
+          />
+        </View>
       </View>
       <NutrientFields
         leadingField={
@@ -65,7 +72,7 @@ export function FoodNutritionFields(): ReactNode {
               name="servingAmount"
               label="Serving size"
               unit={baseUnit}
-              autoFocus
+              autoFocus={dirtyFields.basis}
             />
           )
         }
@@ -77,4 +84,5 @@ export function FoodNutritionFields(): ReactNode {
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 8 },
   basis: { flexGrow: 1, maxWidth: '100%' },
+  unit: { width: UNIT_CHIPS_WIDTH },
 });

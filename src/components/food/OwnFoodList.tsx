@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Food } from '../../domain/food/food';
 import { formatFoodSummary } from '../../domain/food/foodText';
 import { useDeleteFoodWithUndo } from '../../hooks/foods';
+import { useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { ListCardItem } from '../ui/ListCardItem';
@@ -19,6 +20,7 @@ interface OwnFoodListProps {
 
 export function OwnFoodList({ foods, onPressFood }: OwnFoodListProps): ReactNode {
   const formatter = useFormatter();
+  const { unit } = useProfile();
   const deleteFood = useDeleteFoodWithUndo();
   return (
     <FlashList
@@ -35,7 +37,7 @@ export function OwnFoodList({ foods, onPressFood }: OwnFoodListProps): ReactNode
                 {...actionProps}
                 leading={<EmojiTile emoji={food.emoji} />}
                 title={food.name}
-                subtitle={formatFoodSummary(food, formatter)}
+                subtitle={formatFoodSummary(food, unit, formatter)}
                 hasChevron
                 onPress={() => onPressFood(food)}
               />

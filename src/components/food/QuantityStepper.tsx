@@ -8,6 +8,8 @@ import { IconButton } from '../ui/IconButton';
 
 /** The narrowest field holds five characters at this scale. */
 const MAX_INPUT_FONT_SCALE = 1.3;
+const INPUT_WIDTH = 72;
+const CONTROL_GAP = 6;
 
 interface QuantityStepperProps {
   text: string;
@@ -77,10 +79,17 @@ export function QuantityStepper(props: QuantityStepperProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stepper: {
+    flexGrow: 1,
+    // Without a `flexBasis`, Yoga gives a row with a growing child the full width.
+    flexBasis: INPUT_WIDTH + 2 * (MIN_TOUCH_SIZE + CONTROL_GAP),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CONTROL_GAP,
+  },
   input: {
     flexGrow: 1,
-    width: 72,
+    width: INPUT_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     borderRadius: RADII.tile,

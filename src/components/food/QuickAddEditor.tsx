@@ -13,16 +13,19 @@ import { EntryEditor, type EntryEditorOptions } from './EntryEditor';
 import { NutrientFields } from './NutrientFields';
 
 interface QuickAddEditorProps extends EntryEditorOptions<FoodSnapshot> {
-  initialKcal?: number;
+  initialValues: Partial<FoodSnapshot>;
 }
 
 /** The editor of an entry whose nutrients are typed instead of calculated from a food. */
-export function QuickAddEditor({ initialKcal, ...editorOptions }: QuickAddEditorProps): ReactNode {
+export function QuickAddEditor({
+  initialValues,
+  ...editorOptions
+}: QuickAddEditorProps): ReactNode {
   const { entry } = editorOptions;
   const formatter = useFormatter();
   const form = useForm({
     resolver: zodResolver(createQuickAddFormSchema(entry)),
-    defaultValues: createQuickAddFormValues(entry ?? { kcal: initialKcal }, formatter),
+    defaultValues: createQuickAddFormValues(initialValues, formatter),
   });
   const nutrientFields = useWatch({ control: form.control, name: 'nutrients' });
   return (

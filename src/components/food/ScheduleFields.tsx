@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { LocalDate } from '../../domain/dates/localDate';
-import { changeScheduleDate, type EntrySchedule } from '../../domain/food/entrySchedule';
+import { changeScheduleDate, type EntrySchedule } from '../../domain/diary/entrySchedule';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { MealChips } from '../diary/MealChips';

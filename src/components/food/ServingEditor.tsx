@@ -51,7 +51,7 @@ export function ServingEditor(props: ServingEditorProps): ReactNode {
         <FoodHeading
           name={source.name}
           emoji={source.emoji}
-          summary={formatFoodSummary(source, formatter)}
+          summary={formatFoodSummary(source, unit, formatter)}
         />
       }
     >

@@ -29,6 +29,7 @@ export function QuickAddCard({ offer, log }: { offer: QuickAddOffer; log: Search
           navigation.navigate('QuickAdd', {
             slot: log.slot,
             initialKcal: isValid ? kcal : undefined,
+            initialName: name,
           })
         }
         accessory={

@@ -20,19 +20,20 @@ export function CalorieCard({ summary }: { summary: DaySummary }): ReactNode {
   const displayedKcal = Math.abs(remainingKcal);
   const caption = isOverBudget ? 'kcal over' : 'kcal left';
   const plannedKcal = summary.planned.kcal;
-  const plannedText = plannedKcal > 0 ? ` · ${formatNumber(plannedKcal)}\u00a0planned` : '';
   return (
     <Card variant="main" style={styles.card}>
       <View style={styles.row}>
         <View style={styles.figures}>
           <View accessible role="group" aria-label={`${formatNumber(displayedKcal)} ${caption}`}>
             <AnimatedFigure variant="display" value={displayedKcal} />
-            <Text color={isOverBudget ? 'warning' : 'onSurfaceVariant'} style={styles.caption}>
-              {caption}
-              <Text variant="caption" color="onSurfaceVariant">
-                {plannedText}
-              </Text>
-            </Text>
+            <View style={styles.captions}>
+              <Text color={isOverBudget ? 'warning' : 'onSurfaceVariant'}>{caption}</Text>
+              {plannedKcal > 0 && (
+                <Text variant="caption" color="onSurfaceVariant">
+                  ({formatNumber(plannedKcal)} planned)
+                </Text>
+              )}
+            </View>
           </View>
           {!isCompact && <CalorieBreakdown summary={summary} />}
         </View>
@@ -47,5 +48,11 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   figures: { flex: 1, gap: 10 },
-  caption: { marginTop: -4 },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 4,
+    marginTop: -4,
+  },
 });

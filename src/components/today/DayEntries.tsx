@@ -39,7 +39,10 @@ function EntrySection({ header, entries }: EntrySectionProps): ReactNode {
   );
 }
 
-/** The eaten entries of `day`, newest first, then the planned entries of each meal. */
+/**
+ * The planned entries of each meal, then the eaten entries, newest first. In this order, Mark eaten
+ * adds no row above the button that was tapped.
+ */
 export function DayEntries(props: { day: DiaryDay }): ReactNode {
   // Most rows are off screen, so they render after the cards above them.
   const day = useDeferredValue(props.day);
@@ -49,16 +52,6 @@ export function DayEntries(props: { day: DiaryDay }): ReactNode {
   const plannedEntries = filterByStatus(day.entries, 'planned');
   return (
     <DaySections date={day.date}>
-      <EntrySection
-        entries={filterByStatus(day.entries, 'eaten').reverse()}
-        header={
-          <SectionHeader
-            title={`Logged ${formatInlineDate(day.date, today, formatter)}`}
-            detail="Diary"
-            onPressDetail={() => navigation.navigate('Tabs', { screen: 'Diary' })}
-          />
-        }
-      />
       {MEALS.map((meal) => {
         const entries = filterByMeal(plannedEntries, meal);
         const totalsText = formatNutrientTotals(entries, formatter);
@@ -70,6 +63,16 @@ export function DayEntries(props: { day: DiaryDay }): ReactNode {
           />
         );
       })}
+      <EntrySection
+        entries={filterByStatus(day.entries, 'eaten').reverse()}
+        header={
+          <SectionHeader
+            title={`Logged ${formatInlineDate(day.date, today, formatter)}`}
+            detail="Diary"
+            onPressDetail={() => navigation.navigate('Tabs', { screen: 'Diary' })}
+          />
+        }
+      />
     </DaySections>
   );
 }

@@ -6,6 +6,7 @@ import { createDateFormatter } from '../locale/dateFormatter';
 import { createNumberFormatter } from '../locale/numberFormatter';
 import {
   formatDateSelection,
+  formatDiaryTitle,
   formatMealTotals,
   formatPortionWithAmount,
   formatRepeatLabel,
@@ -67,4 +68,13 @@ test.each([
   ['2027-01-08', 'Same as Thu 7 Jan'],
 ])('formatRepeatLabel for %s returns %s', (date, expectedText) => {
   expect(formatRepeatLabel(date, TODAY, formatter)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-09', 'Today, 9 Jan'],
+  ['2027-01-08', 'Yesterday'],
+  ['2027-01-13', '13 Jan'],
+  ['2026-01-13', '13 Jan 2026'],
+])('formatDiaryTitle writes %s on a narrow screen as %j', (date, expectedTitle) => {
+  expect(formatDiaryTitle(date, '2027-01-09', formatter, { isNarrow: true })).toBe(expectedTitle);
 });

@@ -1,12 +1,21 @@
-import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
+import { addDays, countDaysBetween, getYear, type LocalDate } from '../dates/localDate';
 import { isUnitPortion } from '../food/serving';
 import { formatServing, formatServingAmount } from '../food/servingText';
 import type { DateFormatter } from '../locale/dateFormatter';
 import type { NumberFormatter } from '../locale/numberFormatter';
+import { calculateBudgetKcal, type DaySummary } from '../nutrition/daySummary';
 import { sumNutrients, type Nutrients } from '../nutrition/nutrients';
 import type { UnitSystem } from '../units/units';
 import { filterByStatus, type DiaryEntry } from './diaryEntry';
 import type { FoodSnapshot } from './foodSnapshot';
+
+/** Formats the spoken form of a calorie ring: `891 of 1,878 kcal eaten`. */
+export function formatCalorieProgress(
+  summary: DaySummary,
+  { formatNumber }: NumberFormatter,
+): string {
+  return `${formatNumber(summary.eaten.kcal)} of ${formatNumber(calculateBudgetKcal(summary))} kcal eaten`;
+}
 
 /** Formats the total of `items`: `260 kcal · 14 g protein`. */
 export function formatNutrientTotals(
@@ -52,6 +61,26 @@ export function formatPortionWithAmount(
   return `${portionText} · ${formatServingAmount(serving, serving.baseUnit, unitSystem, formatter)}`;
 }
 
+/** True for yesterday, today and tomorrow. */
+function hasDayName(date: LocalDate, today: LocalDate): boolean {
+  return Math.abs(countDaysBetween(today, date)) <= 1;
+}
+
+/** The header of another day has one more button, so its title is shorter: `Wed 6 Jan`, `6 Jan`. */
+export function formatDiaryTitle(
+  date: LocalDate,
+  today: LocalDate,
+  formatter: DateFormatter,
+  { isNarrow }: { isNarrow: boolean },
+): string {
+  if (date === today) return formatter.formatDateTitle(date, today);
+  const shouldOmitWeekday =
+    isNarrow && !hasDayName(date, today) && getYear(date) === getYear(today);
+  return shouldOmitWeekday
+    ? formatter.formatDate(date, 'dayMonth')
+    : formatter.formatRelativeDate(date, today);
+}
+
 /** Formats `date` for the middle of a sentence: `tomorrow`, `Wed 6 Jan`. */
 export function formatInlineDate(
   date: LocalDate,
@@ -59,7 +88,7 @@ export function formatInlineDate(
   formatter: DateFormatter,
 ): string {
   const relativeDate = formatter.formatRelativeDate(date, today);
-  return Math.abs(countDaysBetween(today, date)) <= 1 ? relativeDate.toLowerCase() : relativeDate;
+  return hasDayName(date, today) ? relativeDate.toLowerCase() : relativeDate;
 }
 
 /** Names one date, and counts several: `tomorrow`, `3 days`. */

@@ -19,7 +19,7 @@ function createPortionValues(label: string, amount: string) {
 }
 
 function parseForm(changes: Partial<FoodFormValues>) {
-  const initialValues = createFoodFormValues({ initialName: 'Granola' }, formatter);
+  const initialValues = createFoodFormValues({ initialName: 'Granola' }, 'metric', formatter);
   const values = { ...initialValues, ...createNutrientValues('120'), ...changes };
   return createFoodFormSchema(values).safeParse(values);
 }
@@ -79,7 +79,7 @@ test.each<[string, string, Partial<FoodFormValues>]>([
     'Protein, carbs and fat can’t add up to more than 100 g',
     createNutrientValues('500', '40', '40', '21'),
   ],
-  ['servingAmount', 'Enter an amount between 1 and 2000 g', { basis: 'perServing' }],
+  ['servingAmount', 'Enter 1 to 2000 g. A guess is fine', { basis: 'perServing' }],
   ['portions.0.label', 'Name this portion', createPortionValues('', '50')],
   ['portions.0.amount', 'Enter an amount between 1 and 2000 g', createPortionValues('bowl', '0.5')],
   [
@@ -108,7 +108,7 @@ test('the food form reports the errors of all sections together', () => {
 test('an unchanged food form yields the stored food at full precision', () => {
   const portions = [{ ...EGG_PORTION, amount: GRAMS_PER_OUNCE }];
   const food = { ...BOILED_EGG, kcalPer100: 433.3333333333, portions };
-  const values = createFoodFormValues({ food }, formatter);
+  const values = createFoodFormValues({ food }, 'metric', formatter);
 
   const draft = createFoodFormSchema(values, food).parse(values);
 
@@ -123,4 +123,11 @@ test('pure fat typed per serving of any size yields a valid food', () => {
     expect(foodSchema.safeParse(createOwnFood(draft, undefined, () => 'id')).error).toBeUndefined();
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  ['a new food', 'perServing', undefined],
+  ['a stored food', 'per100', BOILED_EGG],
+])('createFoodFormValues in imperial gives %s the basis %s', (_, expectedBasis, food) => {
+  expect(createFoodFormValues({ food }, 'imperial', formatter).basis).toBe(expectedBasis);
 });

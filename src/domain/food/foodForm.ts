@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { NumberFormatter } from '../locale/numberFormatter';
+import { createNumberFieldSchema, type NumberFieldSchema } from '../numbers/numberField';
+import type { UnitSystem } from '../units/units';
 import { createDensityFieldsSchema, getNutrientsPer100 } from './densityFields';
 import { FIELD_DECIMAL_COUNT, restoreStoredPrecision } from './fieldPrecision';
 import {
@@ -14,7 +16,6 @@ import { formatNutrientFields, type NutrientFieldValues } from './nutrientFields
 import type { FoodDraft } from './ownFood';
 import { createPortionFormSchema, type PortionFormValues } from './portionForm';
 import { UNIT_PORTIONS } from './serving';
-import { createQuantityFieldSchema } from './servingForm';
 
 const SERVING_LABEL = 'serving';
 
@@ -43,8 +44,10 @@ export const foodNameFieldSchema = z
   .trim()
   .max(FOOD_NAME_MAX_LENGTH, `Use up to ${FOOD_NAME_MAX_LENGTH} characters`);
 
+/** In imperial, a new food starts per serving, because US labels print no values per 100 g. */
 export function createFoodFormValues(
   { food, initialName = '' }: { food?: Food; initialName?: string },
+  unitSystem: UnitSystem,
   formatter: NumberFormatter,
 ): FoodFormValues {
   const portions = (food?.portions ?? []).map(({ id, label, amount }) => ({
@@ -57,18 +60,24 @@ export function createFoodFormValues(
     description: food?.description ?? '',
     emoji: food?.emoji ?? null,
     baseUnit: food?.baseUnit ?? 'g',
-    basis: 'per100',
+    basis: food === undefined && unitSystem === 'imperial' ? 'perServing' : 'per100',
     servingAmount: '',
     nutrients: formatNutrientFields(food ? getNutrientsPer100(food) : {}, formatter),
     portions: portions.length > 0 ? portions : [EMPTY_PORTION_ROW],
   };
 }
 
+/** An estimate is enough, because the nutrients of one serving do not depend on this amount. */
+function createServingAmountSchema(baseUnit: BaseUnit): NumberFieldSchema {
+  const { min, max } = PORTION_AMOUNT_RANGE;
+  const message = `Enter ${min} to ${max} ${baseUnit}. A guess is fine`;
+  return createNumberFieldSchema({ range: PORTION_AMOUNT_RANGE, message });
+}
+
 /** Returns the amount to which the nutrient fields refer, or null for an invalid `servingAmount`. */
 export function parseReferenceAmount(values: BasisValues): number | null {
   if (values.basis === 'per100') return 100;
-  const amountSchema = createQuantityFieldSchema(UNIT_PORTIONS.metric[values.baseUnit]);
-  return amountSchema.safeParse(values.servingAmount).data ?? null;
+  return createServingAmountSchema(values.baseUnit).safeParse(values.servingAmount).data ?? null;
 }
 
 /** Yields null for a row with both fields empty. */
@@ -112,7 +121,7 @@ export function createFoodFormSchema(
       basis: z.literal(basis),
       servingAmount:
         basis === 'perServing'
-          ? createQuantityFieldSchema(unitPortion)
+          ? createServingAmountSchema(baseUnit)
           : z.string().transform(() => null),
       nutrients: createDensityFieldsSchema(referenceAmount, baseUnit, storedFood),
       portions: z.array(createPortionRowSchema(unitPortion, storedFood?.portions)),

@@ -1,16 +1,27 @@
 import type { NumberFormatter } from '../locale/numberFormatter';
 import type { UnitSystem } from '../units/units';
 import type { NutrientDensity } from './food';
-import { calculateNutrients, isBaseUnitPortion, isUnitPortion, type Serving } from './serving';
+import {
+  calculateNutrients,
+  isBaseUnitPortion,
+  isUnitPortion,
+  UNIT_PORTIONS,
+  type Serving,
+} from './serving';
 import { formatServingAmount } from './servingText';
 
-/** Formats the line under a food's name: `Whole milk · 61 kcal per 100 g`. */
+/** Formats the line under a food's name: `61 kcal per 100 g · Whole milk`, `17 kcal per oz`. */
 export function formatFoodSummary(
   food: NutrientDensity & { description?: string },
+  unitSystem: UnitSystem,
   formatter: NumberFormatter,
 ): string {
-  const energyText = `${formatter.formatNumber(food.kcalPer100)} kcal per 100 ${food.baseUnit}`;
-  return food.description ? `${food.description} · ${energyText}` : energyText;
+  const portion = UNIT_PORTIONS[unitSystem][food.baseUnit];
+  const isMetric = unitSystem === 'metric';
+  const { kcal } = calculateNutrients(food, { portion, quantity: isMetric ? 100 : 1 });
+  const referenceText = isMetric ? `100 ${portion.label}` : portion.label;
+  const energyText = `${formatter.formatNumber(kcal)} kcal per ${referenceText}`;
+  return food.description ? `${energyText} · ${food.description}` : energyText;
 }
 
 /**

@@ -8,6 +8,7 @@ import {
   isUnitPortion,
   QUANTITY_RANGE,
   QUANTITY_STEP,
+  UNIT_PORTIONS,
   type Serving,
 } from './serving';
 
@@ -27,7 +28,8 @@ export function getQuantityScale(portion: Portion): QuantityScale {
   }
   const unit = { symbol: portion.label, metricValue: portion.amount, decimalCount: 1 };
   const range = convertRangeFromMetric(EXACT_AMOUNT_RANGE, unit);
-  return { range, step: QUANTITY_STEP, presets: [1, 2, 4, 6, 8] };
+  const isFluid = portion.id === UNIT_PORTIONS.imperial.ml.id;
+  return { range, step: QUANTITY_STEP, presets: isFluid ? [4, 8, 12, 16, 20] : [1, 2, 4, 6, 8] };
 }
 
 /** Returns the next multiple of the portion's step in `direction`, clamped to its range. */

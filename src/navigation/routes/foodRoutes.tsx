@@ -14,7 +14,7 @@ export type FoodParams = {
   EntryEdit: { entry: DiaryEntry };
   /** With `slot`, saving leads to Portion Picker. Without `food`, it creates one. */
   FoodForm: { slot?: MealSlot; food?: Food; initialName?: string };
-  QuickAdd: { slot: MealSlot; initialKcal?: number };
+  QuickAdd: { slot: MealSlot; initialKcal?: number; initialName?: string };
   OwnFoods: undefined;
 };
 

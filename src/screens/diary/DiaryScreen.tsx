@@ -9,23 +9,25 @@ import { WeekStrip } from '../../components/diary/WeekStrip';
 import { QueryView } from '../../components/ui/QueryView';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { createDiaryDay } from '../../domain/diary/diaryDay';
+import { formatDiaryTitle } from '../../domain/diary/diaryText';
 import { MEALS } from '../../domain/diary/meal';
 import { useDaySummary } from '../../hooks/daySummaries';
 import { useDiaryDay } from '../../hooks/diary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useToday } from '../../hooks/useToday';
+import { useWidthClass } from '../../hooks/useWidthClass';
 
 export function DiaryScreen(): ReactNode {
-  const { formatDateTitle, formatRelativeDate } = useFormatter();
+  const formatter = useFormatter();
+  const isNarrow = useWidthClass() === 'narrow';
   const today = useToday();
   const [date] = useSelectedDate();
   const summaryQuery = useDaySummary(date);
   const dayQuery = useDiaryDay(date);
   return (
     <TabScreen
-      // The shorter title leaves room for `BackToTodayButton`.
-      title={date === today ? formatDateTitle(date, today) : formatRelativeDate(date, today)}
+      title={formatDiaryTitle(date, today, formatter, { isNarrow })}
       actions={
         <>
           <BackToTodayButton />

@@ -4,7 +4,7 @@ import { QuickAddEditor } from '../../components/food/QuickAddEditor';
 import { SnapshotEditor } from '../../components/food/SnapshotEditor';
 import { IconButton } from '../../components/ui/IconButton';
 import type { FoodSnapshot } from '../../domain/diary/foodSnapshot';
-import type { EntrySchedule } from '../../domain/food/entrySchedule';
+import type { EntrySchedule } from '../../domain/diary/entrySchedule';
 import { useSaveDiaryEntries } from '../../hooks/diary';
 import { useDeleteEntryWithUndo } from '../../hooks/useDeleteEntryWithUndo';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -48,7 +48,7 @@ export function EntryEditScreen({ navigation, route }: ScreenProps<'EntryEdit'>)
     onSaved: handleSaved,
   };
   return entry.serving === null ? (
-    <QuickAddEditor {...editorOptions} entry={entry} />
+    <QuickAddEditor {...editorOptions} entry={entry} initialValues={entry} />
   ) : (
     <SnapshotEditor {...editorOptions} entry={entry} savedServing={entry.serving} />
   );

@@ -16,6 +16,7 @@ import {
 } from '../../domain/food/foodForm';
 import type { FoodDraft } from '../../domain/food/ownFood';
 import { useDeleteFoodWithUndo, useSaveOwnFood } from '../../hooks/foods';
+import { useProfile } from '../../hooks/profile';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
@@ -27,12 +28,13 @@ export function FoodFormScreen({ navigation, route }: ScreenProps<'FoodForm'>): 
   useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
   const { haptics } = useServices();
   const formatter = useFormatter();
+  const { unit } = useProfile();
   const saveOwnFood = useSaveOwnFood();
   const deleteFood = useDeleteFoodWithUndo();
   const form = useForm<FoodFormValues, unknown, FoodDraft>({
     resolver: (values, context, options) =>
       zodResolver(createFoodFormSchema(values, food))(values, context, options),
-    defaultValues: createFoodFormValues({ food, initialName }, formatter),
+    defaultValues: createFoodFormValues({ food, initialName }, unit, formatter),
   });
   const { isDirty } = useFormState({ control: form.control });
   const disableGuard = useDiscardGuard(isDirty);

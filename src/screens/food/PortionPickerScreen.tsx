@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ServingEditor } from '../../components/food/ServingEditor';
-import { useReturnToDiary } from '../../components/food/useReturnToDiary';
 import { IconButton } from '../../components/ui/IconButton';
 import { mergeStoredFood } from '../../domain/food/mergeStoredFood';
 import { getDefaultServing, isUnitPortion } from '../../domain/food/serving';
 import { useLogFoods } from '../../hooks/diary';
 import { useStoredFood } from '../../hooks/foods';
+import { useReturnToDiary } from '../../hooks/useReturnToDiary';
 import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 

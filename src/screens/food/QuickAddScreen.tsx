@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { QuickAddEditor } from '../../components/food/QuickAddEditor';
-import { useReturnToDiary } from '../../components/food/useReturnToDiary';
 import { useLogSnapshots } from '../../hooks/diary';
+import { useReturnToDiary } from '../../hooks/useReturnToDiary';
 import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
 export function QuickAddScreen({ navigation, route }: ScreenProps<'QuickAdd'>): ReactNode {
-  const { slot, initialKcal } = route.params;
+  const { slot, initialKcal, initialName } = route.params;
   useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
   const logSnapshots = useLogSnapshots();
   const returnToDiary = useReturnToDiary();
@@ -14,7 +14,7 @@ export function QuickAddScreen({ navigation, route }: ScreenProps<'QuickAdd'>): 
     <QuickAddEditor
       title="Quick add"
       slot={slot}
-      initialKcal={initialKcal}
+      initialValues={{ kcal: initialKcal, foodName: initialName }}
       onSave={(snapshot, schedule) => logSnapshots({ ...schedule, snapshots: [snapshot] })}
       onSaved={returnToDiary}
     />

@@ -1,6 +1,6 @@
 import { selectLastCreatedAt, upsertDiaryEntries } from '../../database/diaryRepository';
+import { updateFoodsLastUsedAt } from '../../database/foodRepository';
 import type { SqlExecutor } from '../../database/sqlConnection';
-import { updateFoodsLastUsedAt } from '../../database/updateFoodsLastUsedAt';
 import {
   getDefaultStatus,
   type DiaryEntry,

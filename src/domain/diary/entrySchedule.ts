@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates/localDate';
-import { getDefaultStatus, type DiaryEntry, type EntryStatus } from '../diary/diaryEntry';
+import { getDefaultStatus, type DiaryEntry, type EntryStatus } from './diaryEntry';
 
 /** When an entry is eaten, and whether it already has been. */
 export type EntrySchedule = Pick<DiaryEntry, 'date' | 'meal' | 'status'>;

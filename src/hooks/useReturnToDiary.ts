@@ -1,6 +1,6 @@
-import type { MealSlot } from '../../domain/diary/diaryEntry';
-import { useSelectedDate } from '../../hooks/useSelectedDate';
-import { useStackNavigation } from '../../navigation/stack';
+import type { MealSlot } from '../domain/diary/diaryEntry';
+import { useStackNavigation } from '../navigation/stack';
+import { useSelectedDate } from './useSelectedDate';
 
 /** Returns the function that closes every stack screen and shows the Diary on `slot.date`. */
 export function useReturnToDiary(): (slot: MealSlot) => void {

@@ -1,4 +1,4 @@
-import type { DiaryEntry, EntryStatus } from '../diary/diaryEntry';
+import type { DiaryEntry, EntryStatus } from './diaryEntry';
 import type { DaySummary } from '../nutrition/daySummary';
 import { sumNutrients, type Nutrients } from '../nutrition/nutrients';
 
