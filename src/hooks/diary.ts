@@ -59,13 +59,12 @@ export function useSetEntryStatus(): Write<{ entryIds: readonly string[]; status
   );
 }
 
-/** Stores edited entries, or restores deleted ones under their ids. */
-export function useSaveDiaryEntries(): Write<readonly DiaryEntry[]> {
-  return useWrite(
-    ({ database }, entries) =>
-      database.runTransaction((transaction) => upsertDiaryEntries(transaction, entries)),
-    DIARY_RESOURCES,
-  );
+/** Stores edited entries, or restores deleted ones under their ids. Resolves to `entries`. */
+export function useSaveDiaryEntries(): Write<readonly DiaryEntry[], readonly DiaryEntry[]> {
+  return useWrite(async ({ database }, entries) => {
+    await database.runTransaction((transaction) => upsertDiaryEntries(transaction, entries));
+    return entries;
+  }, DIARY_RESOURCES);
 }
 
 export function useDeleteDiaryEntries(): Write<readonly string[]> {

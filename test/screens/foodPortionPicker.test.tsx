@@ -96,6 +96,16 @@ test('saving on a future date shows a planned entry in the Diary of that date', 
   expect(getMealSection('breakfast').getByLabelText('Mark eaten: Boiled egg')).toBeOnTheScreen();
 });
 
+test('saving shows a toast whose Undo removes the entry', async () => {
+  const services = await renderEggPicker();
+  await pressButton('Add to breakfast');
+  expect(screen.getByText('Boiled egg added to breakfast')).toBeOnTheScreen();
+
+  await pressButton('Undo');
+
+  expect(await selectEntries(services)).toEqual([]);
+});
+
 test('two quick presses of the save button store one entry', async () => {
   const services = await renderEggPicker();
   const saveButton = screen.getByRole('button', { name: 'Add to breakfast' });

@@ -6,7 +6,6 @@ import { isSameSchedule, type EntrySchedule } from '../../domain/diary/entrySche
 import type { Nutrients } from '../../domain/nutrition/nutrients';
 import { useDaySummary } from '../../hooks/daySummaries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { WriteResult } from '../../hooks/useWrite';
 import { Button } from '../ui/Button';
@@ -27,9 +26,10 @@ export interface EntryEditorOptions<Output> {
   slot: MealSlot;
   /** The entry that saving replaces. Undefined for a new entry. */
   entry?: DiaryEntry;
-  onSave: (output: Output, schedule: EntrySchedule) => Promise<WriteResult<unknown>>;
-  /** Leaves the screen after a successful `onSave`. */
-  onSaved: (schedule: EntrySchedule) => void;
+  /** Resolves to the stored entries. */
+  onSave: (output: Output, schedule: EntrySchedule) => Promise<WriteResult<readonly DiaryEntry[]>>;
+  /** Confirms the save and leaves the screen, after a successful `onSave`. */
+  onSaved: (schedule: EntrySchedule, entries: readonly DiaryEntry[]) => void;
 }
 
 interface EntryEditorProps<Values extends FieldValues, Output> extends EntryEditorOptions<Output> {
@@ -46,7 +46,6 @@ export function EntryEditor<Values extends FieldValues, Output>(
   props: EntryEditorProps<Values, Output>,
 ): ReactNode {
   const { title, slot, entry, onSave, onSaved, form, nutrients, heading, children } = props;
-  const { haptics } = useServices();
   const today = useToday();
   const [initialStatus] = useState(entry?.status ?? getDefaultStatus(slot.date, today));
   const defaultSchedule = { date: slot.date, meal: slot.meal, status: initialStatus };
@@ -63,9 +62,8 @@ export function EntryEditor<Values extends FieldValues, Output>(
   async function saveEntry(output: Output): Promise<void> {
     const result = await onSave(output, schedule);
     if (!result.isSuccess) return;
-    haptics.playEffect('success');
     disableGuard();
-    onSaved(schedule);
+    onSaved(schedule, result.data);
   }
 
   return (

@@ -12,7 +12,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import type { SavedMeal } from '../../domain/diary/savedMeal';
 import { useLogSnapshots } from '../../hooks/diary';
 import { useSavedMeals } from '../../hooks/savedMeals';
-import { useAnnounceAddedEntries } from '../../hooks/useAnnounceAddedEntries';
+import { useFinishLogging } from '../../hooks/useFinishLogging';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReturnToDiary } from '../../hooks/useReturnToDiary';
 import { useSlotRollover } from '../../hooks/useSlotRollover';
@@ -28,14 +28,12 @@ export function SavedMealsScreen({ navigation, route }: ScreenProps<'SavedMeals'
   const returnToDiary = useReturnToDiary();
   const savedMealsQuery = useSavedMeals();
   const logSnapshots = useLogSnapshots();
-  const announceAddedEntries = useAnnounceAddedEntries();
+  const finishLogging = useFinishLogging();
   useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
 
   async function logSavedMeal({ name, items }: SavedMeal): Promise<void> {
     const result = await logSnapshots({ ...slot, snapshots: items });
-    if (!result.isSuccess) return;
-    returnToDiary(slot);
-    announceAddedEntries(`${name} added to ${slot.meal}`, result.data);
+    if (result.isSuccess) finishLogging(slot, result.data, name);
   }
 
   const destinationPicker = (

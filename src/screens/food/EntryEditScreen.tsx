@@ -8,16 +8,19 @@ import type { EntrySchedule } from '../../domain/diary/entrySchedule';
 import { useSaveDiaryEntries } from '../../hooks/diary';
 import { useDeleteEntryWithUndo } from '../../hooks/useDeleteEntryWithUndo';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { showToast } from '../../stores/toastStore';
 
 export function EntryEditScreen({ navigation, route }: ScreenProps<'EntryEdit'>): ReactNode {
   const { entry } = route.params;
+  const { haptics } = useServices();
   const { formatDate } = useFormatter();
   const saveEntries = useSaveDiaryEntries();
   const deleteEntry = useDeleteEntryWithUndo();
 
   function handleSaved({ date }: EntrySchedule): void {
+    haptics.playEffect('success');
     if (date !== entry.date) {
       showToast({
         message: `${entry.foodName} moved to ${formatDate(date, 'weekdayDayMonth')}`,

@@ -5,7 +5,8 @@ import { mergeStoredFood } from '../../domain/food/mergeStoredFood';
 import { getDefaultServing, isUnitPortion } from '../../domain/food/serving';
 import { useLogFoods } from '../../hooks/diary';
 import { useStoredFood } from '../../hooks/foods';
-import { useReturnToDiary } from '../../hooks/useReturnToDiary';
+import { useFinishLogging } from '../../hooks/useFinishLogging';
+import { useServices } from '../../hooks/useServices';
 import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
@@ -13,11 +14,18 @@ export function PortionPickerScreen(props: ScreenProps<'PortionPicker'>): ReactN
   const { navigation, route } = props;
   const { slot, shouldReturnOnSave } = route.params;
   useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
+  const { haptics } = useServices();
   const logFoods = useLogFoods();
-  const returnToDiary = useReturnToDiary();
+  const finishLogging = useFinishLogging();
   const storedFood = useStoredFood(route.params.food.id).data ?? null;
   const food = mergeStoredFood(route.params.food, storedFood);
   const initialServing = route.params.serving ?? getDefaultServing(food);
+
+  function returnToSearch(): void {
+    haptics.playEffect('light');
+    navigation.goBack();
+  }
+
   return (
     <ServingEditor
       title="Add food"
@@ -35,7 +43,7 @@ export function PortionPickerScreen(props: ScreenProps<'PortionPicker'>): ReactN
       // A search for "8 oz milk" keeps its unit in either unit system.
       extraPortion={isUnitPortion(initialServing.portion) ? initialServing.portion : undefined}
       onSave={(serving, schedule) => logFoods({ ...schedule, items: [{ food, serving }] })}
-      onSaved={shouldReturnOnSave ? () => navigation.goBack() : returnToDiary}
+      onSaved={shouldReturnOnSave ? returnToSearch : finishLogging}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { QuickAddEditor } from '../../components/food/QuickAddEditor';
 import { useLogSnapshots } from '../../hooks/diary';
-import { useReturnToDiary } from '../../hooks/useReturnToDiary';
+import { useFinishLogging } from '../../hooks/useFinishLogging';
 import { useSlotRollover } from '../../hooks/useSlotRollover';
 import type { ScreenProps } from '../../navigation/routeParams';
 
@@ -9,14 +9,14 @@ export function QuickAddScreen({ navigation, route }: ScreenProps<'QuickAdd'>): 
   const { slot, initialKcal, initialName } = route.params;
   useSlotRollover(slot, (currentSlot) => navigation.setParams({ slot: currentSlot }));
   const logSnapshots = useLogSnapshots();
-  const returnToDiary = useReturnToDiary();
+  const finishLogging = useFinishLogging();
   return (
     <QuickAddEditor
       title="Quick add"
       slot={slot}
       initialValues={{ kcal: initialKcal, foodName: initialName }}
       onSave={(snapshot, schedule) => logSnapshots({ ...schedule, snapshots: [snapshot] })}
-      onSaved={returnToDiary}
+      onSaved={finishLogging}
     />
   );
 }
