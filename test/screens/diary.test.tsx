@@ -108,6 +108,17 @@ test('Undo restores every entry of a deleted day', async () => {
   expect(listEntryNames()).toEqual(['Boiled egg', 'Soup']);
 });
 
+test('the day menu has no action on the previous selection while a day loads', async () => {
+  const { database } = await renderDiary([createEntry()]);
+  jest.spyOn(database, 'selectRows').mockReturnValue(new Promise(() => {}));
+  await pressControl('radio', /^Sunday/);
+
+  await pressButton('Day options');
+
+  expect(screen.getByRole('heading', { name: 'Tomorrow, 10 Jan' })).toBeOnTheScreen();
+  expect(screen.queryByText('Delete this day’s food')).not.toBeOnTheScreen();
+});
+
 test('the calendar opens a date in another year', async () => {
   await renderDiary([createEntry({ date: '2026-01-20' })]);
 

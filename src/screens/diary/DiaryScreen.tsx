@@ -25,6 +25,8 @@ export function DiaryScreen(): ReactNode {
   const [date] = useSelectedDate();
   const summaryQuery = useDaySummary(date);
   const dayQuery = useDiaryDay(date);
+  // While `date` loads, `dayQuery.data` is the previous selection, which the menu must not act on.
+  const menuDay = dayQuery.data?.date === date ? dayQuery.data : createDiaryDay(date, []);
   return (
     <TabScreen
       title={formatDiaryTitle(date, today, formatter, { isNarrow })}
@@ -32,7 +34,7 @@ export function DiaryScreen(): ReactNode {
         <>
           <BackToTodayButton />
           <CalendarButton />
-          <DayMenu key={date} day={dayQuery.data ?? createDiaryDay(date, [])} />
+          <DayMenu key={date} day={menuDay} />
         </>
       }
     >
