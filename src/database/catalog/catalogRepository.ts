@@ -1,6 +1,7 @@
 import { TOKEN_TIERS, type CatalogCandidate } from '../../domain/search/catalogEntry';
 import { getSharedPrefix, type SearchTerm } from '../../domain/search/searchTerm';
 import type { SqlExecutor, SqlValue } from '../sqlConnection';
+import { parseCandidates } from './candidateJson';
 
 export const MAX_CANDIDATE_COUNT = 25;
 /** Sorts after every character of a token, so `prefix + LAST_CHARACTER` ends a prefix range. */
@@ -22,7 +23,7 @@ export async function selectCatalogFoods(
      FROM (SELECT candidateJson FROM catalogFood ${clauses})`,
     parameters,
   );
-  return JSON.parse(`[${row?.json ?? ''}]`) as CatalogCandidate[];
+  return parseCandidates(row?.json ?? '');
 }
 
 /** Returns the substrings of `tokenText` of which a matching food has at least one. */

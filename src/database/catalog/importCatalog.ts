@@ -2,10 +2,11 @@ import { createCatalogEntry, type CatalogEntry } from '../../domain/search/catal
 import { insertRows } from '../insertRows';
 import type { SqlExecutor } from '../sqlConnection';
 import type { SqlDatabase } from '../sqlDatabase';
+import { serializeCandidate } from './candidateJson';
 import { parseCatalogCsv } from './parseCatalogCsv';
 
-/** Increase it when tokenization or `CatalogEntry` changes, so that phones import again. */
-const INDEX_FORMAT_VERSION = 2;
+/** Increase it when tokenization or the stored rows change, so that phones import again. */
+const INDEX_FORMAT_VERSION = 3;
 const FOOD_COLUMNS = ['sortKey', 'id', 'tokenText', 'candidateJson'] as const;
 
 export interface CatalogAsset {
@@ -19,7 +20,7 @@ async function insertEntries(transaction: SqlExecutor, entries: CatalogEntry[]):
     sortKey,
     id: candidate.id,
     tokenText: ` ${[...tiersByToken.keys()].join(' ')} `,
-    candidateJson: JSON.stringify(candidate),
+    candidateJson: serializeCandidate(candidate),
   }));
   await insertRows(transaction, 'catalogFood', FOOD_COLUMNS, foodRows);
   // One JSON parameter binds much faster than three parameters for each token.

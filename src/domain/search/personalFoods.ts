@@ -4,7 +4,7 @@ import { mergeStoredFood } from '../food/mergeStoredFood';
 import type { CatalogCandidate } from './catalogEntry';
 import type { SearchableFood } from './foodMatch';
 import { createSearchName } from './searchName';
-import type { SearchTerm } from './searchTerm';
+import { getSharedPrefix, type SearchTerm } from './searchTerm';
 
 export interface PersonalFood extends SearchableFood {
   /** Every token of `names`, joined by spaces. */
@@ -62,7 +62,6 @@ export function prefilterFoods(
 ): readonly PersonalFood[] {
   const [term] = terms;
   if (term === undefined) return foods;
-  // A token contains no character that is special in a regular expression.
-  const pattern = new RegExp(`(?:^| )(?:${[term.prefix, ...term.tokens].join('|')})`);
-  return foods.filter((food) => pattern.test(food.tokenText));
+  const sharedPrefix = getSharedPrefix(term);
+  return foods.filter((food) => food.tokenText.includes(sharedPrefix));
 }
