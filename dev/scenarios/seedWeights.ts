@@ -21,15 +21,18 @@ const WAVES = [
   { amplitudeKg: 3.2, halfCycleCount: 5 },
   { amplitudeKg: 0.9, halfCycleCount: 19 },
 ];
+/** The waves of a shorter history are smaller in proportion, so that no day jumps by kilograms. */
+const FULL_AMPLITUDE_DAY_COUNT = 3560;
 
 function calculateTrendKg(dayOffset: number, dietStartOffset: number): number {
   const startKg = SAMPLE_ANSWERS.currentWeightKg;
   if (dayOffset >= dietStartOffset) return startKg - (dayOffset - dietStartOffset) * DAILY_LOSS_KG;
   const phase = (Math.PI * dayOffset) / dietStartOffset;
-  return WAVES.reduce(
-    (weightKg, wave) => weightKg + wave.amplitudeKg * Math.sin(phase * wave.halfCycleCount),
-    startKg,
+  const waveKg = WAVES.reduce(
+    (totalKg, wave) => totalKg + wave.amplitudeKg * Math.sin(phase * wave.halfCycleCount),
+    0,
   );
+  return startKg + (waveKg * dietStartOffset) / FULL_AMPLITUDE_DAY_COUNT;
 }
 
 /** Adds a weight for the dates after the first, whose entry comes from onboarding. */
