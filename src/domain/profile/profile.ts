@@ -38,7 +38,7 @@ export type Sex = Profile['sex'];
 export type ActivityLevel = Profile['activityLevel'];
 export type GoalDirection = Profile['goalDirection'];
 
-export function calculateDefaultWaterGoalMl(weightKg: number, unit: UnitSystem = 'metric'): number {
+export function calculateDefaultWaterGoalMl(weightKg: number, unit: UnitSystem): number {
   const stepMl = WATER_GOAL_STEPS_ML[unit];
   const stepCount = Math.round((weightKg * WATER_ML_PER_KG) / stepMl);
   return clampToRange(Math.round(stepCount * stepMl), WATER_GOAL_ML_RANGE);
