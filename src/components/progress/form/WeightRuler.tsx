@@ -61,7 +61,10 @@ export function WeightRuler(props: WeightRulerProps): ReactNode {
   }
 
   return (
-    <GestureDetector gesture={createRulerGesture(position, lastMoveTime, stepRange)}>
+    <GestureDetector
+      gesture={createRulerGesture(position, lastMoveTime, stepRange)}
+      touchAction="pan-y"
+    >
       <View
         accessible
         accessibilityRole="adjustable"
