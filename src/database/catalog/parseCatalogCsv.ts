@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import type { CatalogCsvRow } from '../../domain/search/catalogEntry';
 
-/** About 70 rows, which a phone parses and tokenizes within a frame or two. */
-const CHUNK_CHARACTER_COUNT = 8192;
+/** About 35 rows, which a phone parses and tokenizes within a frame. */
+const CHUNK_CHARACTER_COUNT = 4096;
 const NUMERIC_COLUMNS = {
   rank: true,
   isBranded: true,
@@ -29,7 +29,7 @@ export function parseCatalogCsv(
         parser.pause();
         const [error] = errors;
         if (error) reject(new Error(`csvText is not valid CSV: ${error.message}`));
-        else handleRows(data).then(() => setTimeout(() => parser.resume(), 0), reject);
+        else setTimeout(() => handleRows(data).then(() => parser.resume(), reject), 0);
       },
       complete: () => resolve(),
     });
