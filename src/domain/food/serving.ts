@@ -40,7 +40,7 @@ export function isBaseUnitPortion(portion: Portion): boolean {
 }
 
 /** Returns the size of `serving` in the food's base unit. */
-export function calculateServingAmount(serving: Serving): number {
+function calculateServingAmount(serving: Serving): number {
   return serving.quantity * serving.portion.amount;
 }
 
