@@ -32,18 +32,6 @@ export function isGoalReached(state: GoalState): boolean {
   return state.goalDirection !== 'maintain' && deriveGoalDirection(state) !== state.goalDirection;
 }
 
-/** Creates the goal that replaces another. An adjustment keeps `goalSetDate`, and so the start. */
-export function reviseGoal(
-  previousState: GoalState & Goal,
-  weights: GoalWeights,
-  today: LocalDate,
-): Goal {
-  const goal = createGoal(weights, today);
-  const isAdjustment =
-    goal.goalDirection === previousState.goalDirection && !isGoalReached(previousState);
-  return isAdjustment ? { ...goal, goalSetDate: previousState.goalSetDate } : goal;
-}
-
 /** Returns the direction in effect: `maintain` at the goal and up to 1 kg past it. */
 export function resolveGoalDirection(state: GoalState): GoalDirection {
   const direction = deriveGoalDirection(state);
