@@ -65,6 +65,10 @@ function checkIosConfiguration({ infoPlist, entitlements, expoPlist }: ModResult
   assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
   for (const key of usageKeys) assert.match(String(infoPlist[key]), /^Oatmile /);
   assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+  assert(
+    infoPlist.UIApplicationSceneManifest,
+    'The iOS 27 SDK requires UIApplicationSceneManifest',
+  );
   assert.deepEqual(entitlements, {});
   assert.equal(expoPlist.EXUpdatesEnabled, false);
 

@@ -4,11 +4,15 @@ import { convertToMetric, type DisplayUnit } from '../../units/units';
 import type { DateRange, TrendDay } from '../movingAverage';
 import { createAreaPath, createDotsPath, createLinePath, type Point } from './chartPaths';
 import { createDateAxis, type TickStyle } from './dateAxis';
+import { downsampleSegment } from './downsampleSegment';
 import { hasReading } from './trendSegments';
 import { createWeightAxis } from './weightAxis';
 
 /** Keeps markers at the edges of the plot inside the drawing. */
 const PLOT_INSET = 10;
+/** Narrower days are downsampled to 2 per `BUCKET_WIDTH`, which bounds the cost of a long range. */
+const MIN_DAY_WIDTH = 0.5;
+const BUCKET_WIDTH = 4;
 export const DATE_LABEL_WIDTH = 66;
 
 export interface ChartOptions {
@@ -69,17 +73,23 @@ export function createChartGeometry(
   segments: readonly TrendDay[][],
   { range, goalKg, unit, width, height }: ChartOptions,
 ): ChartGeometry {
-  const valuesKg = segments.flat().flatMap((day) => [day.averageKg, day.weightKg ?? day.averageKg]);
-  const { rangeKg, tickValues, isGoalInRange } = createWeightAxis(valuesKg, goalKg, unit);
-  const { tickDates, tickStyle } = createDateAxis(range, Math.floor(width / DATE_LABEL_WIDTH));
-  const baselineY = height - PLOT_INSET;
   const scaleX = scaleLinear(
     [toDayIndex(range.startDate), toDayIndex(range.endDate)],
     [PLOT_INSET, width - PLOT_INSET],
   );
+  const dayWidth = scaleX(1) - scaleX(0);
+  const bucketDayCount = dayWidth < MIN_DAY_WIDTH ? Math.ceil(BUCKET_WIDTH / dayWidth) : 1;
+  const drawnSegments = segments.map((segment) => downsampleSegment(segment, bucketDayCount));
+
+  const valuesKg = drawnSegments
+    .flat()
+    .flatMap((day) => [day.averageKg, day.weightKg ?? day.averageKg]);
+  const { rangeKg, tickValues, isGoalInRange } = createWeightAxis(valuesKg, goalKg, unit);
+  const { tickDates, tickStyle } = createDateAxis(range, Math.floor(width / DATE_LABEL_WIDTH));
+  const baselineY = height - PLOT_INSET;
   const scaleY = scaleLinear([rangeKg.min, rangeKg.max], [baselineY, PLOT_INSET]);
 
-  const pointSegments = segments.map((segment) =>
+  const pointSegments = drawnSegments.map((segment) =>
     segment.map((day) => ({
       day,
       x: scaleX(day.dayIndex),
@@ -92,7 +102,7 @@ export function createChartGeometry(
     height,
     points: pointSegments.flat(),
     paths: createPaths(pointSegments, baselineY),
-    dayWidth: scaleX(1) - scaleX(0),
+    dayWidth,
     goalY: isGoalInRange ? scaleY(goalKg) : null,
     weightTicks: tickValues.map((value) => ({ value, y: scaleY(convertToMetric(value, unit)) })),
     dateTicks: tickDates.map((date) => ({ date, x: scaleX(toDayIndex(date)) })),

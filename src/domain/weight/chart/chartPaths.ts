@@ -1,8 +1,6 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { calculateExtent } from '../../numbers/statistics';
 
-/** Marks that are closer than this many points are drawn once, which bounds the path length. */
-const RESOLUTION = 2;
 /** The fill of a narrower segment would look like a stray vertical line. */
 const MIN_AREA_WIDTH = 5;
 const COORDINATE_DECIMAL_COUNT = 1;
@@ -11,26 +9,13 @@ export type Point = [x: number, y: number];
 
 const lineGenerator = line().curve(curveMonotoneX).digits(COORDINATE_DECIMAL_COUNT);
 
-function getCellIndex(coordinate: number): number {
-  return Math.floor(coordinate / RESOLUTION);
-}
-
-/** Keeps the first point of each grid column, and the last point. */
-function downsampleSegment(points: readonly Point[]): Point[] {
-  return points.filter(([x], index) => {
-    const previousPoint = points[index - 1];
-    if (previousPoint === undefined || index === points.length - 1) return true;
-    return getCellIndex(x) !== getCellIndex(previousPoint[0]);
-  });
-}
-
 function measureWidth(points: readonly Point[]): number {
   const { min, max } = calculateExtent(points.map(([x]) => x));
   return max - min;
 }
 
 function listLineSegments(segments: readonly Point[][]): Point[][] {
-  return segments.filter((segment) => segment.length > 1).map(downsampleSegment);
+  return segments.filter((segment) => segment.length > 1);
 }
 
 /** Returns one subpath for each segment that has at least 2 points. */
@@ -48,13 +33,9 @@ export function createAreaPath(segments: readonly Point[][], baselineY: number):
     .join('');
 }
 
-/** Returns one very short subpath for each occupied grid cell. A round line cap draws it as a dot. */
+/** Returns one very short subpath for each point. A round line cap draws it as a dot. */
 export function createDotsPath(points: readonly Point[]): string {
-  const pointsByCell = new Map<string, Point>();
-  for (const point of points) {
-    pointsByCell.set(`${getCellIndex(point[0])},${getCellIndex(point[1])}`, point);
-  }
-  return [...pointsByCell.values()]
+  return points
     .map((point) => `M${point.map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT))}h0.01`)
     .join('');
 }
