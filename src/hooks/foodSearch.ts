@@ -17,11 +17,11 @@ export type SearchData = SearchOutcome & SourceStatus;
  */
 function useStableResults(
   keyParts: readonly string[],
-  readResults: () => Promise<SearchData>,
+  readResults: (signal: AbortSignal) => Promise<SearchData>,
 ): UseQueryResult<SearchData> {
   const query = useQuery({
     queryKey: ['foods', ...keyParts],
-    queryFn: readResults,
+    queryFn: ({ signal }) => readResults(signal),
     staleTime: 'static',
     gcTime: 0,
     placeholderData: keepPreviousData,
@@ -35,8 +35,12 @@ export function useFoodSearch(text: string, meal: Meal): UseQueryResult<SearchDa
   const services = useServices();
   const today = useToday();
   const queryText = text.trim();
-  return useStableResults(queryText === '' ? ['suggestions', meal] : ['search', queryText], () =>
-    queryText === '' ? suggestFoods(services, meal, today) : searchFoods(services, queryText),
+  return useStableResults(
+    queryText === '' ? ['suggestions', meal] : ['search', queryText],
+    (signal) =>
+      queryText === ''
+        ? suggestFoods(services, meal, today)
+        : searchFoods(services, queryText, signal),
   );
 }
 

@@ -162,6 +162,19 @@ test('a long catalog import is explained', async () => {
   expect(screen.getByText('Getting the food list ready')).toBeOnTheScreen();
 });
 
+test('only the last query typed during the catalog import is searched', async () => {
+  const services = await renderFoodSearch();
+  services.foodSource.waitUntilReady = () =>
+    new Promise((resolve) => setTimeout(resolve, SLOW_SEARCH_MS));
+  const searchFoods = jest.spyOn(services.foodSource, 'searchFoods');
+  await typeQuery('ban');
+  await typeQuery('banana');
+
+  await advanceTimers(SLOW_SEARCH_MS);
+
+  expect(searchFoods.mock.calls).toEqual([['banana']]);
+});
+
 test('the failure banner repeats the search', async () => {
   captureConsole('warn');
   const { foodSource } = await renderFoodSearch();

@@ -11,14 +11,17 @@ async function listPhrases(foodSource: FoodSource, query: FoodQuery): Promise<Fo
   return isOneFood ? [parseFoodPhrase(query.text)] : query.phrases;
 }
 
+async function searchQuery(foodSource: FoodSource, query: FoodQuery): Promise<SearchOutcome> {
+  const phrases = await listPhrases(foodSource, query);
+  const lists = await Promise.all(phrases.map((phrase) => searchList(foodSource, phrase)));
+  return createSearchOutcome(lists.flat(), query.quickAdd);
+}
+
 export function searchFoods(
   services: SearchServices,
   text: string,
+  signal?: AbortSignal,
 ): Promise<SearchOutcome & SourceStatus> {
   const query = parseFoodQuery(text);
-  return readFoodSource(services, async ({ foodSource }) => {
-    const phrases = await listPhrases(foodSource, query);
-    const lists = await Promise.all(phrases.map((phrase) => searchList(foodSource, phrase)));
-    return createSearchOutcome(lists.flat(), query.quickAdd);
-  });
+  return readFoodSource(services, ({ foodSource }) => searchQuery(foodSource, query), signal);
 }
