@@ -16,13 +16,15 @@ import { useDiaryDay } from '../../hooks/diary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useToday } from '../../hooks/useToday';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { useWidthClass } from '../../hooks/useWidthClass';
 
 export function DiaryScreen(): ReactNode {
   const formatter = useFormatter();
   const isNarrow = useWidthClass() === 'narrow';
   const today = useToday();
-  const [date] = useSelectedDate();
+  const [selectedDate] = useSelectedDate();
+  const date = useValueWhileFocused(selectedDate);
   const summaryQuery = useDaySummary(date);
   const dayQuery = useDiaryDay(date);
   // While `date` loads, `dayQuery.data` is the previous selection, which the menu must not act on.

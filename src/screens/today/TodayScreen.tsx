@@ -17,6 +17,7 @@ import { useDiaryDay } from '../../hooks/diary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useToday } from '../../hooks/useToday';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { useStackNavigation } from '../../navigation/stack';
 import { SPACING } from '../../theme/metrics';
 
@@ -24,7 +25,8 @@ export function TodayScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
-  const [date] = useSelectedDate();
+  const [selectedDate] = useSelectedDate();
+  const date = useValueWhileFocused(selectedDate);
   const summaryQuery = useDaySummary(date);
   const dayQuery = useDiaryDay(date);
   return (

@@ -1,0 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+/** Follows `value` only while the screen is focused, so that a hidden tab does not render again. */
+export function useValueWhileFocused<Value>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const [focusedValue, setFocusedValue] = useState(value);
+  if (isFocused && focusedValue !== value) setFocusedValue(value);
+  return focusedValue;
+}
