@@ -1,6 +1,10 @@
 import type { LocalDate } from '../domain/dates/localDate';
 import type { DateRange } from '../domain/weight/movingAverage';
-import { weightEntrySchema, type WeightEntry } from '../domain/weight/weightEntry';
+import {
+  weightEntrySchema,
+  type WeightEntry,
+  type WeightReading,
+} from '../domain/weight/weightEntry';
 import { formatPlaceholders, insertRows } from './insertRows';
 import type { SqlExecutor } from './sqlConnection';
 
@@ -28,6 +32,22 @@ export function selectWeightEntriesInRange(
     range.startDate,
     range.endDate,
   ]);
+}
+
+/**
+ * Returns the readings of `range` for a chart, to 15 significant digits. One JSON value crosses
+ * from SQLite to JavaScript much faster than thousands of rows.
+ */
+export async function selectChartReadings(
+  executor: SqlExecutor,
+  range: DateRange,
+): Promise<WeightReading[]> {
+  const rows = await executor.selectRows<{ readingsJson: string }>(
+    `SELECT json_group_array(json_object('date', date, 'weightKg', weightKg)) AS readingsJson
+     FROM weightEntry WHERE date BETWEEN ? AND ?`,
+    [range.startDate, range.endDate],
+  );
+  return rows.flatMap((row): WeightReading[] => JSON.parse(row.readingsJson));
 }
 
 /** Returns up to `maxCount` entries dated on or before `endDate`, newest first. */

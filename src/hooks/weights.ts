@@ -5,14 +5,16 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { SqlExecutor } from '../database/sqlConnection';
 import {
+  selectChartReadings,
   selectLatestWeightEntry,
   selectWeightEntriesInRange,
   selectWeightEntriesUntil,
 } from '../database/weightRepository';
 import { addDays } from '../domain/dates/localDate';
 import { getWindowStartDate, type DateRange } from '../domain/weight/movingAverage';
-import type { WeightEntry } from '../domain/weight/weightEntry';
+import type { WeightEntry, WeightReading } from '../domain/weight/weightEntry';
 import {
   changeWeights,
   type WeightChangeOutcome,
@@ -28,10 +30,10 @@ import { useWrite, type Write } from './useWrite';
 const HISTORY_PAGE_SIZE = 150;
 const MAX_DATE = '9999-12-31';
 
-export interface WeightSeries {
+export interface WeightSeries<Entry = WeightEntry> {
   range: DateRange;
-  /** Oldest first, including the 6 days before `range` that its first averages need. */
-  entries: WeightEntry[];
+  /** Includes the 6 days before `range` that its first averages need. */
+  entries: Entry[];
 }
 
 export function useLatestWeightEntry(): UseQueryResult<WeightEntry | null> {
@@ -54,18 +56,31 @@ export function useWeightOverview(): UseQueryResult<WeightOverview | null> {
 }
 
 /** Keeps the previous range's series, marked `isPlaceholderData`, while a new range loads. */
-export function useWeightSeries(range: DateRange): UseQueryResult<WeightSeries> {
+function useSeriesQuery<Entry>(
+  queryName: string,
+  selectEntries: (executor: SqlExecutor, range: DateRange) => Promise<Entry[]>,
+  range: DateRange,
+): UseQueryResult<WeightSeries<Entry>> {
   const { database } = useServices();
   return useQuery({
-    queryKey: ['weights', 'series', range],
+    queryKey: ['weights', queryName, range],
     queryFn: async () => {
       const queryRange = { ...range, startDate: getWindowStartDate(range.startDate) };
-      return { range, entries: await selectWeightEntriesInRange(database, queryRange) };
+      return { range, entries: await selectEntries(database, queryRange) };
     },
     placeholderData: keepPreviousData,
     // Comparing thousands of rows with the previous result costs more than it saves.
     structuralSharing: false,
   });
+}
+
+/** The entries are oldest first. */
+export function useWeightSeries(range: DateRange): UseQueryResult<WeightSeries> {
+  return useSeriesQuery('entries', selectWeightEntriesInRange, range);
+}
+
+export function useChartSeries(range: DateRange): UseQueryResult<WeightSeries<WeightReading>> {
+  return useSeriesQuery('chart', selectChartReadings, range);
 }
 
 /** Reads the entries in pages, newest first. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { getPeriodStartDate, type ChartPeriod } from '../../domain/weight/chart/chartPeriod';
 import { calculateTrendDay, type TrendDay } from '../../domain/weight/movingAverage';
 import { useWeightFormatter } from '../../hooks/useWeightFormatter';
-import { useWeightSeries } from '../../hooks/weights';
+import { useChartSeries } from '../../hooks/weights';
 import { setChartPeriod, useProgressStore } from '../../stores/progressStore';
 import { SPACING } from '../../theme/metrics';
 import type { WeightOverview } from '../../usecases/weight/readWeightOverview';
@@ -28,7 +28,7 @@ export function TrendCard({ overview }: { overview: WeightOverview }): ReactNode
   const [selectedDay, setSelectedDay] = useState<TrendDay | null>(null);
   const period = useProgressStore((state) => state.period);
   const startDate = getPeriodStartDate(period, firstEntry.date, endDate);
-  const seriesQuery = useWeightSeries({ startDate, endDate });
+  const seriesQuery = useChartSeries({ startDate, endDate });
 
   const currentDay = calculateTrendDay(trendEntries, endDate);
   const headline = currentDay

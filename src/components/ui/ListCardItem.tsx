@@ -23,6 +23,7 @@ export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): 
 
 const useStyles = createThemedStyles((colors) => ({
   item: { backgroundColor: colors.surface, overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  // The padding replaces the divider, so that a recycled row keeps its height.
+  first: { paddingTop: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 }));

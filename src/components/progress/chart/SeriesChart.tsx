@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listTrendSegments } from '../../../domain/weight/chart/trendSegments';
 import type { TrendDay } from '../../../domain/weight/movingAverage';
+import type { WeightReading } from '../../../domain/weight/weightEntry';
 import type { WeightSeries } from '../../../hooks/weights';
 import { setChartPeriod } from '../../../stores/progressStore';
 import { EmptyState } from '../../ui/EmptyState';
 import { CHART_HEIGHT, WeightChart } from './WeightChart';
 
 interface SeriesChartProps {
-  series: WeightSeries;
+  series: WeightSeries<WeightReading>;
   onSelectDay: (day: TrendDay | null) => void;
 }
 

@@ -5,7 +5,7 @@ import { calculateTrendDay, type TrendDay } from '../../../domain/weight/movingA
 import type { ImportSelection } from '../../../domain/weightImport/importPlan';
 import { useOpenProgress } from '../../../hooks/useOpenProgress';
 import { useWeightFormatter } from '../../../hooks/useWeightFormatter';
-import { useChangeWeights, useWeightSeries, type WeightSeries } from '../../../hooks/weights';
+import { useChangeWeights, useChartSeries, type WeightSeries } from '../../../hooks/weights';
 import { setChartPeriod } from '../../../stores/progressStore';
 import { showToast } from '../../../stores/toastStore';
 import { Button } from '../../ui/Button';
@@ -48,7 +48,7 @@ export function ImportResultStep({ selection, onUndone }: ImportResultStepProps)
   const changeWeights = useChangeWeights();
   const { endDate } = selection.range;
   const startDate = getPeriodStartDate('all', selection.range.startDate, endDate);
-  const seriesQuery = useWeightSeries({ startDate, endDate });
+  const seriesQuery = useChartSeries({ startDate, endDate });
 
   function showProgress(): void {
     setChartPeriod('all');
