@@ -1,26 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { fillField, openScenario, openTab, swipeLeft, tapButton, tapRadio, test } from './fixtures';
 import { openPortionPicker } from './foodSteps';
-
-const TYPED_ANSWERS = {
-  'Birth year': '1990',
-  Height: '165',
-  'Current weight': '70',
-  'Goal weight': '62',
-};
-
-async function completeOnboarding(page: Page) {
-  await tapButton(page, 'Get started');
-  await tapRadio(page, 'Female');
-  await tapButton(page, 'Continue');
-  for (const [name, text] of Object.entries(TYPED_ANSWERS)) {
-    await fillField(page, name, text);
-    await tapButton(page, 'Continue');
-  }
-  await tapRadio(page, 'Moderately active');
-  await tapButton(page, 'Continue');
-  await tapButton(page, 'Start tracking');
-}
+import { completeOnboarding } from './onboardingSteps';
 
 test('a new user logs 2 large eggs, and they remain after a reload', async ({ page }) => {
   await openScenario(page, 'fresh_install');

@@ -5,6 +5,7 @@ import { calculateTrendDay, type TrendDay } from '../../../domain/weight/movingA
 import type { ImportSelection } from '../../../domain/weightImport/importPlan';
 import { useOpenProgress } from '../../../hooks/useOpenProgress';
 import { useWeightFormatter } from '../../../hooks/useWeightFormatter';
+import type { WeightReading } from '../../../domain/weight/weightEntry';
 import { useChangeWeights, useChartSeries, type WeightSeries } from '../../../hooks/weights';
 import { setChartPeriod } from '../../../stores/progressStore';
 import { showToast } from '../../../stores/toastStore';
@@ -24,7 +25,7 @@ interface ImportResultStepProps {
   onUndone: () => void;
 }
 
-function ImportedTrendCard({ series }: { series: WeightSeries }): ReactNode {
+function ImportedTrendCard({ series }: { series: WeightSeries<WeightReading> }): ReactNode {
   const { formatShortDate } = useWeightFormatter();
   const [selectedDay, setSelectedDay] = useState<TrendDay | null>(null);
   const lastDay = calculateTrendDay(series.entries, series.range.endDate);
