@@ -4,6 +4,8 @@ import type { ScenarioName } from '../dev/scenarios/scenarios';
 /** A Friday afternoon, in the browser's time zone. */
 const DEFAULT_START_TIME = '2027-01-08T14:20';
 const DRAG_STEP_COUNT = 10;
+/** Ends a drag without a fling, after which Chromium would suppress the click of the next tap. */
+const DRAG_HOLD_MS = 150;
 
 /** Every test also fails on a page error, a console error, or a request to another origin. */
 export const test = baseTest.extend<{ pageMonitor: void }>({
@@ -58,7 +60,10 @@ export async function startTouchDrag(target: Locator, offset: { x: number; y: nu
     const type = step === 0 ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
   }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return async () => {
+    await target.page().waitForTimeout(DRAG_HOLD_MS);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
 }
 
 export async function swipeLeft(target: Locator) {

@@ -33,14 +33,26 @@ function applyLargeText() {
   }
 }
 
-async function listAccessibilityViolations(page: Page) {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ exclude: ['[aria-hidden="true"]'] }, { resultTypes: ['violations'] })`,
+/** Runs in the page, after `axe.source` has defined the global `axe`. */
+async function listSeriousViolations() {
+  const { violations } = await (globalThis as unknown as { axe: typeof axe }).axe.run(
+    { exclude: ['[aria-hidden="true"]'] },
+    { resultTypes: ['violations'], elementRef: true },
   );
+  // axe-core compares a label with the visible text only, which is partial at the screen's edge.
+  const isClippedLabel = (ruleId: string, { element }: axe.NodeResult) =>
+    ruleId === 'label-content-name-mismatch' &&
+    element!.getBoundingClientRect().bottom > innerHeight;
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.filter((node) => !isClippedLabel(id, node)).map((node) => `${id}: ${node.html}`),
+    );
+}
+
+async function listAccessibilityViolations(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  return page.evaluate(listSeriousViolations);
 }
 
 /** Writes `screenshots/<project>/<name>.png`, and checks the visible screen with axe-core. */
