@@ -77,9 +77,12 @@ test('Diary screens', async ({ page }) => {
   await captureScreen(page, 'diary-2-planned');
 
   const firstRow = page.getByTestId('meal-section-breakfast').getByTestId('diary-entry').first();
+  const rowText = await firstRow.textContent();
   await swipeLeft(firstRow);
   await captureScreen(page, 'diary-3-undo');
   await tapButton(page, 'Undo');
+  await firstRow.filter({ hasText: rowText! }).waitFor();
+  await captureScreen(page, 'diary-3-undone');
 
   await tapButton(page, 'Lunch options');
   await captureScreen(page, 'diary-4-meal-menu');

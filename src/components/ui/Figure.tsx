@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme/colors';
 import { Text } from './Text';
 
+/** A normal space at the unit's size is too narrow beside the large value. */
+const EN_SPACE = '\u2002';
+
 const UNIT_VARIANTS = {
   readout: 'heading',
   display: 'body',
@@ -22,10 +25,10 @@ export function Figure(props: FigureProps): ReactNode {
   const { value, unit, variant = 'figure', color, isTabular } = props;
   return (
     <Text variant={variant} color={color} isTabular={isTabular}>
-      {unit && !unit.startsWith('/') ? `${value} ` : value}
+      {value}
       {unit ? (
         <Text variant={UNIT_VARIANTS[variant]} color="onSurfaceVariant">
-          {unit}
+          {unit.startsWith('/') ? unit : EN_SPACE + unit}
         </Text>
       ) : null}
     </Text>
