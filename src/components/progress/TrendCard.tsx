@@ -29,6 +29,8 @@ export function TrendCard({ overview }: { overview: WeightOverview }): ReactNode
   const period = useProgressStore((state) => state.period);
   const startDate = getPeriodStartDate(period, firstEntry.date, endDate);
   const seriesQuery = useChartSeries({ startDate, endDate });
+  // Loads the whole history after the visible period, so that choosing All waits for no read.
+  useChartSeries({ startDate: getPeriodStartDate('all', firstEntry.date, endDate), endDate });
 
   const currentDay = calculateTrendDay(trendEntries, endDate);
   const headline = currentDay
