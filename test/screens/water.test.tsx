@@ -65,6 +65,17 @@ describe('Water tab', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('Return followed by the button logs a custom amount once', async () => {
+    await openWaterTab();
+    await pressButton('Custom amount');
+    await fillField('Amount', '330');
+
+    fireEvent(screen.getByLabelText('Amount'), 'submitEditing');
+    await pressButton('Add water');
+
+    expect(screen.getAllByLabelText('330 ml, 08:30').length).toBe(1);
+  });
+
   test('a failed save keeps the typed amount', async () => {
     const { database } = await openWaterTab();
     captureConsole('error');

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { createMealNameFormSchema, type SavedMeal } from '../../domain/diary/savedMeal';
 import { useSavedMeals } from '../../hooks/savedMeals';
+import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import type { Write } from '../../hooks/useWrite';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
@@ -24,18 +25,20 @@ export function MealNameSheet({ title, meal, onSave, onClose }: MealNameSheetPro
     resolver: zodResolver(createMealNameFormSchema(otherMeals)),
     defaultValues: { name: meal.name },
   });
-  const { isDirty, isSubmitting } = formState;
-  const submitName = handleSubmit(async ({ name }) => {
-    const result = await onSave(name);
-    if (result.isSuccess) onClose();
-  });
+  const { isDirty } = formState;
+  const submitName = useExclusiveHandler(
+    handleSubmit(async ({ name }) => {
+      const result = await onSave(name);
+      if (result.isSuccess) onClose();
+    }),
+  );
 
   return (
     <Sheet
       title={title}
       hasUnsavedChanges={isDirty}
       onClose={onClose}
-      footer={<Button label="Save" isDisabled={isSubmitting} onPress={submitName} />}
+      footer={<Button label="Save" onPress={submitName} />}
     >
       <FormField
         control={control}
@@ -45,7 +48,7 @@ export function MealNameSheet({ title, meal, onSave, onClose }: MealNameSheetPro
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={() => submitName()}
+        onSubmitEditing={submitName}
       />
       <MealItemList items={meal.items} />
     </Sheet>

@@ -1,6 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_ANIMATION = { duration: 90 };
@@ -23,23 +24,13 @@ export interface PressableScaleProps extends Omit<
 /** The base of every tappable control: press feedback and protection against double submission. */
 export function PressableScale(props: PressableScaleProps): ReactNode {
   const { onPress, style, role = 'button', ...pressableProps } = props;
-  const isBusyRef = useRef(false);
+  const handlePress = useExclusiveHandler(onPress);
   const pressProgress = useSharedValue(0);
   const restingOpacity = props.disabled ? DISABLED_OPACITY : 1;
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: restingOpacity - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
     transform: [{ scale: 1 - pressProgress.get() * PRESSED_SCALE_REDUCTION }],
   }));
-
-  function handlePress(): void {
-    if (isBusyRef.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isBusyRef.current = true;
-    void result.finally(() => {
-      isBusyRef.current = false;
-    });
-  }
 
   return (
     <AnimatedPressable

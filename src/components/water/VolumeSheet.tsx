@@ -7,6 +7,7 @@ import { convertToMetric, type UnitSystem } from '../../domain/units/units';
 import { useDisplayUnits, useProfile } from '../../hooks/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useVolumeFormatter } from '../../hooks/useVolumeFormatter';
+import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import type { Write } from '../../hooks/useWrite';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -42,10 +43,12 @@ export function VolumeSheet(props: VolumeSheetProps): ReactNode {
   });
   const { isDirty } = formState;
   const amountText = useWatch({ control, name: 'amount' });
-  const submitForm = handleSubmit(async ({ amount }) => {
-    const result = await onSubmit(amount);
-    if (result.isSuccess) onClose();
-  });
+  const submitForm = useExclusiveHandler(
+    handleSubmit(async ({ amount }) => {
+      const result = await onSubmit(amount);
+      if (result.isSuccess) onClose();
+    }),
+  );
 
   return (
     <Sheet
@@ -61,7 +64,7 @@ export function VolumeSheet(props: VolumeSheetProps): ReactNode {
         unit={volume.symbol}
         size="large"
         autoFocus
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
       <ChipGroup
         accessibilityLabel="Common amounts"
